@@ -1,0 +1,25 @@
+export const ACTIVITY_TYPES = [
+  'expense_added',
+  'expense_repeated',
+  'expense_edited',
+  'expense_deleted',
+  'expense_restored',
+  'payment_recorded',
+  'payment_started',
+  'payment_confirmed',
+  'payment_failed',
+  'comment_added',
+  'series_stopped',
+  'member_added',
+  'member_joined',
+  'member_left',
+  'member_removed',
+  'group_created',
+  'group_imported',
+  'group_converted',
+  'group_updated',
+  'group_deleted',
+  'group_restored',
+] as const;
+
+export type ActivityType = (typeof ACTIVITY_TYPES)[number];

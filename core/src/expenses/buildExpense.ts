@@ -1,0 +1,19 @@
+import type { Expense, ExpenseContent } from '../api/expenseSchemas.ts';
+
+type ExpenseIdentity = Pick<
+  Expense,
+  'id' | 'groupId' | 'createdBy' | 'createdAt' | 'creationSequence'
+>;
+
+/** Builds version 1 of an expense, both for the server's row and for the device's pending copy. */
+export function buildExpense(identity: ExpenseIdentity, content: ExpenseContent): Expense {
+  return {
+    ...identity,
+    ...content,
+    paymentStatus: content.kind === 'payment' ? 'recorded' : null,
+    seriesId: null,
+    version: 1,
+    updatedAt: identity.createdAt,
+    deletedAt: null,
+  };
+}

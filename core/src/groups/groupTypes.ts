@@ -1,0 +1,3 @@
+export const GROUP_TYPES = ['home', 'trip', 'couple', 'other'] as const;
+
+export type GroupType = (typeof GROUP_TYPES)[number];

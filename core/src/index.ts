@@ -1,0 +1,3 @@
+export { splitAmount } from './expenses/splitAmount.ts';
+export { parseAmount } from './money/parseAmount.ts';
+export { getOccurrenceDate } from './recurrence/getOccurrenceDate.ts';

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { name: 'backend', include: ['backend/**/*.test.ts'], testTimeout: 60_000 } },
+    ],
+  },
+});
