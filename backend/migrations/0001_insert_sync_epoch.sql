@@ -1,0 +1,1 @@
+INSERT INTO "sync_epoch" DEFAULT VALUES;
