@@ -6,7 +6,7 @@ import { runWithStepLimit, type StepBudget } from './stepBudget.ts';
 
 /** Up to this many amounts, the search nearly always completes in a fraction of its budget. */
 export const FAST_SEARCH_SIZE = 25;
-const EXTRACTION_STEP_LIMIT = 600_000;
+const EXTRACTION_STEP_LIMIT = 500_000;
 
 /** Some best partition has each opposite pair as a subset, so removing them loses nothing. */
 function extractOppositePairs(counts: AmountCounts): number[][] {

@@ -4,7 +4,7 @@ export interface StepBudget {
   remainingSteps: number;
 }
 
-export const PLAN_STEP_LIMIT = 900_000;
+export const PLAN_STEP_LIMIT = 750_000;
 
 export function createStepBudget(): StepBudget {
   return { remainingSteps: PLAN_STEP_LIMIT };
