@@ -15,7 +15,7 @@ export function buildImportedContent(
   personIds: readonly string[],
   importerPersonId: string,
 ): ExpenseContent {
-  const { kind, date, description, categoryId, amountMinor, currency, netAmountsMinor } = row;
+  const { kind, amountMinor, netAmountsMinor } = row;
   if (personIds.length !== netAmountsMinor.length) {
     throw new RangeError(
       `personIds.length (${personIds.length}) must equal netAmountsMinor.length (${netAmountsMinor.length})`,
@@ -43,11 +43,12 @@ export function buildImportedContent(
   return {
     ...EXPENSE_CONTENT_DEFAULTS,
     kind,
-    date,
-    description,
-    categoryId,
+    date: row.date,
+    description: row.description,
+    notes: row.notes,
+    categoryId: row.categoryId,
     amountMinor,
-    currency,
+    currency: row.currency,
     payers,
     splitMode: 'exact',
     shares: splitAmount(amountMinor, 'exact', shares),

@@ -6,16 +6,38 @@ import { type CsvRecord, getCell } from './readCsvRecords.ts';
 const TOTAL_LABEL =
   /^(grand total|totals?|totale|totaal|sum|summe|suma|gesamt\w*|razem|saldo|solde)\b/;
 
-/**
- * A balance footer has no cost and no category, in any language. A sum row added in a spreadsheet
- * has a label such as "Total", and no date or category.
- */
-export function isFooterRecord(record: CsvRecord, format: CsvRowFormat): boolean {
+function isBalanceRecord(record: CsvRecord, format: CsvRowFormat): boolean {
+  const { Category, Cost } = format.columnIndexes;
+  return (
+    getCell(record, Category) === '' &&
+    getCell(record, Cost) === '' &&
+    hasNetAmounts(record, format)
+  );
+}
+
+function isLabeledTotal(record: CsvRecord, format: CsvRowFormat): boolean {
   const { columnIndexes } = format;
   if (getCell(record, columnIndexes.Category) !== '') return false;
-  if (getCell(record, columnIndexes.Cost) === '' && hasNetAmounts(record, format)) return true;
-  const label = getCell(record, columnIndexes.Date) || getCell(record, columnIndexes.Description);
-  return TOTAL_LABEL.test(normalizeLabel(label));
+  const date = getCell(record, columnIndexes.Date);
+  const description = getCell(record, columnIndexes.Description);
+  const labels = date === '' || isBalanceRecord(record, format) ? [date, description] : [date];
+  return labels.some((label) => TOTAL_LABEL.test(normalizeLabel(label)));
+}
+
+/**
+ * Separates the rows from the footer. The footer is the trailing records without a cost or category,
+ * in any language, and any total that a spreadsheet user added or moved by sorting.
+ */
+export function splitFooter(
+  records: CsvRecord[],
+  format: CsvRowFormat,
+): { rowRecords: CsvRecord[]; footerRecords: CsvRecord[] } {
+  const unlabeledRecords = records.filter((record) => !isLabeledTotal(record, format));
+  const rowCount =
+    unlabeledRecords.map((record) => isBalanceRecord(record, format)).lastIndexOf(false) + 1;
+  const rowRecords = unlabeledRecords.slice(0, rowCount);
+  const rowRecordSet = new Set(rowRecords);
+  return { rowRecords, footerRecords: records.filter((record) => !rowRecordSet.has(record)) };
 }
 
 /** Throws a CsvParseError unless the member cells of `record` equal the sums of their columns. */

@@ -8,7 +8,8 @@ export type CsvFileErrorCode =
   | 'encoding_not_utf8'
   | 'quote_invalid'
   | 'header_not_found'
-  | 'columns_unsupported'
+  | 'column_missing'
+  | 'column_unsupported'
   | 'multiple_groups'
   | 'members_missing'
   | 'member_name_invalid'
@@ -22,8 +23,8 @@ export type CsvFileErrorCode =
 export type CsvRowErrorCode =
   | 'column_count_mismatch'
   | 'date_invalid'
-  | 'description_too_long'
-  | 'description_unstorable'
+  | 'text_too_long'
+  | 'text_unstorable'
   | 'currency_unknown'
   | 'cost_missing'
   | 'cost_zero'
@@ -55,7 +56,7 @@ export interface CsvImportOptions {
 
 export interface CsvRow extends Pick<
   ExpenseContent,
-  'kind' | 'date' | 'description' | 'categoryId' | 'amountMinor' | 'currency'
+  'kind' | 'date' | 'description' | 'notes' | 'categoryId' | 'amountMinor' | 'currency'
 > {
   /** Paid minus owed, in the order of `memberNames`. Sums to zero. */
   netAmountsMinor: number[];

@@ -73,6 +73,8 @@ export function findCsvHeader(text: string): CsvHeader {
     if (header) return header;
     partialHeader ??= records.find(({ cells }) => cells.filter(identifyColumn).length > 1);
   }
-  if (partialHeader) throw new CsvParseError('columns_unsupported', partialHeader.lineNumber);
-  throw new CsvParseError('header_not_found', 1);
+  if (!partialHeader) throw new CsvParseError('header_not_found', 1);
+  const columns = partialHeader.cells.map(identifyColumn);
+  const missingColumn = FIXED_COLUMNS.find((column) => !columns.includes(column));
+  throw new CsvParseError('column_missing', partialHeader.lineNumber, missingColumn);
 }

@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import type { Expense } from '../api/expenseSchemas.ts';
 import { formatPlainAmount } from '../money/formatPlainAmount.ts';
 import type { DecimalMark } from '../money/getDecimalMark.ts';
@@ -27,13 +26,17 @@ const DIALECTS: Record<CsvSeparator, { delimiter: string; decimalMark: DecimalMa
   comma: { delimiter: ',', decimalMark: '.' },
   semicolon: { delimiter: ';', decimalMark: ',' },
 };
+const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_ENDING = '\r\n';
 const DEFAULT_BATCH_ROW_COUNT = 250;
 
-function formatRecords(records: string[][], separator: CsvSeparator): string {
-  if (records.length === 0) return '';
-  const { delimiter } = DIALECTS[separator];
-  return Papa.unparse(records, { delimiter, newline: LINE_ENDING, quotes: true }) + LINE_ENDING;
+function escapeText(text: string): string {
+  return escapeFormula(text).replaceAll('"', '""');
+}
+
+/** Quotes escaped cells. `Papa.unparse` would also scan every amount, which is slow without a JIT. */
+function formatLine(cells: string[], separator: CsvSeparator): string {
+  return `"${cells.join(`"${DIALECTS[separator].delimiter}"`)}"${LINE_ENDING}`;
 }
 
 function getMemberIndex(layout: CsvLayout, personId: string): number {
@@ -59,7 +62,7 @@ function buildCells(expense: CsvExpense, layout: CsvLayout, decimalMark: Decimal
   const { currency } = expense;
   const cells = [
     expense.date,
-    escapeFormula(expense.description),
+    escapeText(expense.description),
     formatCsvCategory(expense),
     formatPlainAmount(expense.amountMinor, currency, decimalMark),
     currency,
@@ -67,7 +70,7 @@ function buildCells(expense: CsvExpense, layout: CsvLayout, decimalMark: Decimal
   if (layout.groupNameById) {
     const groupName = layout.groupNameById.get(expense.groupId);
     if (groupName === undefined) throw new RangeError(`layout has no groupId ${expense.groupId}`);
-    cells.push(escapeFormula(groupName));
+    cells.push(escapeText(groupName));
   }
   for (const netMinor of calculateNetAmounts(expense, layout)) {
     cells.push(formatPlainAmount(netMinor, currency, decimalMark));
@@ -80,9 +83,9 @@ export function formatCsvHeader(layout: CsvLayout, separator: CsvSeparator): str
   const headers = [
     ...FIXED_COLUMNS,
     ...(layout.groupNameById ? [GROUP_COLUMN] : []),
-    ...layout.memberNames.map(escapeFormula),
+    ...layout.memberNames.map(escapeText),
   ];
-  return Papa.BYTE_ORDER_MARK + formatRecords([headers], separator);
+  return BYTE_ORDER_MARK + formatLine(headers, separator);
 }
 
 /** Formats selected and ordered expenses. Every row ends in CRLF, so batches concatenate. */
@@ -92,8 +95,9 @@ export function formatCsvRows(
   separator: CsvSeparator,
 ): string {
   const { decimalMark } = DIALECTS[separator];
-  const records = expenses.map((expense) => buildCells(expense, layout, decimalMark));
-  return formatRecords(records, separator);
+  return expenses
+    .map((expense) => formatLine(buildCells(expense, layout, decimalMark), separator))
+    .join('');
 }
 
 /** Yields the header, then batches of rows, so the caller can render a frame between chunks. */

@@ -14,7 +14,7 @@ import type { CsvTable } from './readCsvTable.ts';
 
 export interface CsvRowFormat extends Pick<
   CsvTable,
-  'headerRecord' | 'columnIndexes' | 'memberColumnIndexes'
+  'headerRecord' | 'columnIndexes' | 'memberColumnIndexes' | 'notesColumnIndex'
 > {
   dateOrder: CsvDateOrder;
   numberFormat: CsvNumberFormat;
@@ -34,14 +34,11 @@ function readDate(record: CsvRecord, format: CsvRowFormat): string {
   return date;
 }
 
-function readDescription(record: CsvRecord, format: CsvRowFormat): string {
-  const description = unescapeFormula(getCell(record, format.columnIndexes.Description)).trim();
-  if (!isStorableText(description))
-    throw new CsvParseError('description_unstorable', record.lineNumber);
-  if (description.length > LIMITS.descriptionLength) {
-    throw new CsvParseError('description_too_long', record.lineNumber, description);
-  }
-  return description;
+function readText(record: CsvRecord, columnIndex: number, maxLength: number): string {
+  const text = unescapeFormula(getCell(record, columnIndex)).trim();
+  if (!isStorableText(text)) throw new CsvParseError('text_unstorable', record.lineNumber);
+  if (text.length > maxLength) throw new CsvParseError('text_too_long', record.lineNumber, text);
+  return text;
 }
 
 export function readCurrency(record: CsvRecord, format: CsvRowFormat): string {
@@ -96,7 +93,8 @@ function isTransfer(amountMinor: number, netAmountsMinor: number[]): boolean {
 export function parseCsvRow(record: CsvRecord, format: CsvRowFormat): CsvRow {
   assertColumnCount(record, format);
   const date = readDate(record, format);
-  const description = readDescription(record, format);
+  const description = readText(record, format.columnIndexes.Description, LIMITS.descriptionLength);
+  const notes = readText(record, format.notesColumnIndex, LIMITS.notesLength);
   const currency = readCurrency(record, format);
   const amountMinor = readCost(record, currency, format);
   const netAmountsMinor = readNetAmounts(record, currency, format);
@@ -112,5 +110,5 @@ export function parseCsvRow(record: CsvRecord, format: CsvRowFormat): CsvRow {
     getCell(record, format.columnIndexes.Category),
   );
   const kind = isTransfer(amountMinor, netAmountsMinor) ? labeledKind : 'expense';
-  return { kind, date, description, categoryId, amountMinor, currency, netAmountsMinor };
+  return { kind, date, description, notes, categoryId, amountMinor, currency, netAmountsMinor };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.ts';
 import { sumBy } from '../money/sumBy.ts';
 import { assertCsvText } from './assertCsvText.ts';
-import { assertFooterMatches, isFooterRecord } from './csvFooter.ts';
+import { assertFooterMatches, splitFooter } from './csvFooter.ts';
 import type { CsvError, CsvImportOptions, CsvRow, ParsedExpenseCsv } from './csvImportTypes.ts';
 import { CsvParseError } from './CsvParseError.ts';
 import { detectDateOrder } from './detectDateOrder.ts';
@@ -40,7 +40,7 @@ function parseTable(table: CsvTable, options: CsvImportOptions): ParsedExpenseCs
     numberFormat: detectNumberFormat(table),
   };
 
-  const rowRecords = records.filter((record) => !isFooterRecord(record, format));
+  const { rowRecords, footerRecords } = splitFooter(records, format);
   if (rowRecords.length > LIMITS.csvImportRowCount) throw new CsvParseError('too_many_rows', 1);
   if (rowRecords.length === 0) throw new CsvParseError('rows_missing', headerRecord.lineNumber);
 
@@ -53,9 +53,8 @@ function parseTable(table: CsvTable, options: CsvImportOptions): ParsedExpenseCs
   if (rowErrors.length > 0) return { memberNames, rows, errors: rowErrors };
 
   const sumsByCurrency = sumNetAmounts(rows);
-  const footerErrors = collectErrors(
-    records.filter((record) => isFooterRecord(record, format)),
-    (record) => assertFooterMatches(record, format, sumsByCurrency),
+  const footerErrors = collectErrors(footerRecords, (record) =>
+    assertFooterMatches(record, format, sumsByCurrency),
   );
   return { memberNames, rows, errors: footerErrors };
 }
