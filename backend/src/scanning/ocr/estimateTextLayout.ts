@@ -8,6 +8,8 @@ interface ImageSize {
 
 const MIN_WORD_CONFIDENCE = 55;
 const MIN_WORD_COUNT = 2;
+/** Fewer words than this may cover only a part of the receipt. */
+const MIN_CROP_WORD_COUNT = 20;
 const HORIZONTAL_MARGIN_CHARACTERS = 9;
 const VERTICAL_MARGIN_CHARACTERS = 10;
 
@@ -55,7 +57,10 @@ export function estimateTextLayout(
   );
   const legibleLines = lines.filter((line) => line.words.some(isLegibleWord));
   return {
-    region: { left, top, width, height },
+    region:
+      words.length >= MIN_CROP_WORD_COUNT
+        ? { left, top, width, height }
+        : { left: 0, top: 0, width: photoSize.width, height: photoSize.height },
     skewDegrees: getMedian(legibleLines.map(getSkewDegrees)),
     characterWidthPx,
     characterHeightPx,

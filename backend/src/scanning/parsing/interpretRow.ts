@@ -44,6 +44,8 @@ const MATCHING_SINGLE_TERM_SCORE = 1.7;
 /** A sum that differs from the amounts above it by more than this fraction has a misread digit. */
 const MAX_PLAUSIBLE_DEVIATION = 0.5;
 const IMPLAUSIBLE_SUM_SCORE = -0.5;
+/** Enough outvoted readings can be combined into any sum, so each one costs. */
+const OUTVOTED_READING_SCORE = -0.4;
 const KEYWORD_DOUBT_FACTOR = 0.7;
 const COMPUTED_TOTAL_SCORE = 0.6;
 const SIMILAR_COMPUTED_TOTAL_SCORE = 1.4;
@@ -53,8 +55,9 @@ function scoreRole(row: ReceiptRow, role: Role, reading: Reading): number {
   const formatScore = reading.isWellFormed || row.kind !== 'item' ? 0 : MALFORMED_AMOUNT_SCORE;
   // A keyword is evidence for its role even when the passes disagree on the amount.
   const doubt = (1 - reading.support) * (row.kind === 'item' ? 1 : KEYWORD_DOUBT_FACTOR);
+  const dissent = Math.log((row.readings[0] ?? reading).support / reading.support);
   // Doubt shrinks a reward and enlarges a penalty.
-  return roleScore - Math.abs(roleScore) * doubt + formatScore;
+  return roleScore - Math.abs(roleScore) * doubt + formatScore + OUTVOTED_READING_SCORE * dissent;
 }
 
 function scoreSum(state: Interpretation, row: ReceiptRow, { amountMinor }: Reading): number {
@@ -113,10 +116,11 @@ function applyComputedTotal(state: Interpretation, row: ReceiptRow): Interpretat
   return { ...state, section: 'footer', score: state.score + score };
 }
 
-/** A card payment or an amount due below the total confirms it. */
+/** An equal amount below the total confirms it; a different amount due disputes it. */
 function applyFooterRow(state: Interpretation, row: ReceiptRow): Interpretation {
   const repetition = row.readings.find(({ amountMinor }) => amountMinor === state.sumMinor);
-  return { ...state, score: state.score + REPEATED_AMOUNT_SCORE * (repetition?.support ?? 0) };
+  if (!repetition) return row.kind === 'grandTotal' ? skipRow(state, row) : state;
+  return { ...state, score: state.score + REPEATED_AMOUNT_SCORE * repetition.support };
 }
 
 function skipRow(state: Interpretation, row: ReceiptRow): Interpretation {
