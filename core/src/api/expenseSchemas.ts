@@ -64,7 +64,7 @@ export const expenseContentSchema = z.object({
   notes: createTextSchema(0, LIMITS.notesLength),
   receiptUrl: z
     .string()
-    .regex(/^\/images\/[0-9a-f-]{36}$/)
+    .regex(/^\/images\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
     .nullable(),
   items: z.array(receiptItemSchema).max(LIMITS.receiptItemCount),
   convertedFrom: conversionSourceSchema.nullable(),

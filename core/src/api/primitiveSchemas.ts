@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isEmailAddress } from '../isEmailAddress.ts';
 import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { KNOWN_CURRENCIES } from '../money/currencies.ts';
@@ -22,7 +23,11 @@ export const currencySchema = z
 
 export const amountMinorSchema = z.int().min(-LIMITS.amountMinor).max(LIMITS.amountMinor);
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(isEmailAddress, 'must be an email address');
 
 export const languageSchema = z.enum(LANGUAGES);
 

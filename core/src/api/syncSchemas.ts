@@ -49,7 +49,9 @@ export const mutationHeadersSchema = z.looseObject({
   'idempotency-key': idSchema.describe('The mutationId. A repeated id returns the first outcome.'),
 });
 
-export const mutationResultSchema = z.object({
+export const mutationResponseSchema = z.object({
+  mutationId: idSchema,
   version: z.int().optional().describe('Version of the expense after the write.'),
 });
-export type MutationResult = z.infer<typeof mutationResultSchema>;
+export type MutationResponse = z.infer<typeof mutationResponseSchema>;
+export type MutationResult = Omit<MutationResponse, 'mutationId'>;

@@ -1,5 +1,6 @@
 import type { Group, Person } from '../api/groupSchemas.ts';
 import type { Money } from '../balances/calculateBalances.ts';
+import { sumByCurrency } from '../balances/sumByCurrency.ts';
 import { compareStrings } from '../compareStrings.ts';
 import { getFriendId, isActivePerson } from '../groups/groupRoles.ts';
 import type { CurrencyPlan } from '../repayment/repaymentTypes.ts';
@@ -27,17 +28,6 @@ export interface Friend {
   balances: Money[];
   /** One per shared group, settled ones included: private pairs first, then by group id. */
   lines: FriendGroupLine[];
-}
-
-function sumByCurrency(amounts: readonly Money[]): Money[] {
-  const totals = new Map<string, number>();
-  for (const { currency, amountMinor } of amounts) {
-    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
-  }
-  return [...totals]
-    .map(([currency, amountMinor]) => ({ currency, amountMinor }))
-    .filter(({ amountMinor }) => amountMinor !== 0)
-    .sort((left, right) => compareStrings(left.currency, right.currency));
 }
 
 function buildGroupLine(
