@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppNavigation } from './navigation/AppNavigation';
+import { logError } from './platform/logError';
+import type { Services } from './services';
+import { PreferencesProvider } from './session/PreferencesProvider';
+import { SessionProvider } from './session/SessionProvider';
+import { FONT_ASSETS } from './theme/fontAssets';
+import { ConfirmationHost } from './ui/confirmation';
+import { ToastHost } from './ui/toast';
+
+preventAutoHideAsync().catch(logError);
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PreferencesProvider keyValueStore={services.keyValueStore}>
+            <SessionProvider services={services}>
+              <AppNavigation />
+            </SessionProvider>
+            <ToastHost />
+            <ConfirmationHost />
+          </PreferencesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Money } from '@tallygrove/core/balances/calculateBalances';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/layout';
+import { getBalanceColor, MoneyText } from './MoneyText';
+
+/** Words above absolute amounts, which take the colour of their sign. */
+export function LabelledAmounts({
+  label,
+  amounts,
+}: {
+  label: string;
+  amounts: Money[];
+}): ReactNode {
+  if (amounts.length === 0) return null;
+  return (
+    <Column align="flex-end">
+      <AppText variant="caption" color="secondaryText" align="right">
+        {label}
+      </AppText>
+      {amounts.map(({ currency, amountMinor }) => (
+        <MoneyText
+          key={currency}
+          currency={currency}
+          amountMinor={Math.abs(amountMinor)}
+          color={getBalanceColor(amountMinor)}
+          align="right"
+        />
+      ))}
+    </Column>
+  );
+}
+
+interface BalanceSummaryProps {
+  /** The user's non-zero balances. Positive is owed to the user. */
+  balances: Money[];
+  owedLabel?: string;
+}
+
+/** The right-hand side of a group or friend row: one line per currency. */
+export function BalanceSummary({ balances, owedLabel }: BalanceSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  if (balances.length === 0)
+    return (
+      <AppText variant="chip" color="secondaryText">
+        {t('shared.balance.settled')}
+      </AppText>
+    );
+  return (
+    <Column gap="xs">
+      <LabelledAmounts
+        label={owedLabel ?? t('shared.balance.youAreOwed')}
+        amounts={balances.filter(({ amountMinor }) => amountMinor > 0)}
+      />
+      <LabelledAmounts
+        label={t('shared.balance.youOwe')}
+        amounts={balances.filter(({ amountMinor }) => amountMinor < 0)}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import { LIMITS } from '@tallygrove/core/limits';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '../../components/CurrencyField';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { getDeviceCurrency } from '../../i18n/deviceLocale';
+import { getCurrentLanguage } from '../../i18n/i18n';
+import { requestAndSync } from '../../session/requestAndSync';
+import { useSession, useSessionManager } from '../../session/SessionContext';
+import { Button } from '../../ui/Button';
+import { FormTextField } from '../../ui/FormTextField';
+import { Screen } from '../../ui/Screen';
+import { AuthHeading, Wordmark } from './AuthHeading';
+
+export function ProfileSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const signOut = useAsyncAction(useSessionManager().signOut);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: '', defaultCurrency: getDeviceCurrency() },
+  });
+
+  const submitForm = handleSubmit((profile) =>
+    requestAndSync(session, {
+      method: 'PATCH',
+      url: '/me',
+      data: { ...profile, language: getCurrentLanguage() },
+    }),
+  );
+  const submit = useAsyncAction(() => submitForm(), 'inline');
+
+  return (
+    <Screen
+      frame="full"
+      footer={
+        <>
+          <Button
+            isLarge
+            label={t('shared.continue')}
+            onPress={submit.run}
+            isBusy={submit.isRunning}
+          />
+          <Button variant="ghost" label={t('auth.useAnotherEmail')} onPress={signOut.run} />
+        </>
+      }
+    >
+      <Wordmark />
+      <AuthHeading title={t('auth.setupTitle')} message={t('auth.setupMessage')} />
+      <ErrorNotice message={submit.errorMessage} />
+      <FormTextField
+        control={control}
+        name="name"
+        rules={{ validate: (name) => name.trim() !== '' || t('auth.nameRequired') }}
+        label={t('auth.name')}
+        maxLength={LIMITS.nameLength}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="defaultCurrency"
+        render={({ field }) => (
+          <CurrencyField
+            label={t('auth.defaultCurrency')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { isEmailAddress } from '@tallygrove/core/isEmailAddress';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSessionManager } from '../../session/SessionContext';
+import { Button } from '../../ui/Button';
+import { FormTextField } from '../../ui/FormTextField';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { AuthHeading, Wordmark } from './AuthHeading';
+import { requestSignInCode } from './requestSignInCode';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const { publicApi, signIn } = useSessionManager();
+  const [usesPassword, setUsesPassword] = useState(false);
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { email: '', password: '' },
+  });
+
+  const submitForm = handleSubmit(async ({ email, password }) => {
+    if (usesPassword) return signIn({ email, password });
+    await requestSignInCode(publicApi, email);
+    navigation.navigate('VerifyCode', { email: email.trim() });
+  });
+  const submit = useAsyncAction(() => submitForm(), 'inline');
+
+  return (
+    <Screen
+      frame="full"
+      footer={
+        <>
+          <Button
+            isLarge
+            label={t(usesPassword ? 'auth.signIn' : 'auth.sendCode')}
+            onPress={submit.run}
+            isBusy={submit.isRunning}
+          />
+          <Button
+            variant="ghost"
+            label={t(usesPassword ? 'auth.useCode' : 'auth.usePassword')}
+            onPress={() => setUsesPassword(!usesPassword)}
+          />
+        </>
+      }
+    >
+      <Wordmark />
+      <AuthHeading title={t('auth.title')} message={t('auth.purpose')} />
+      <Column gap="md">
+        <ErrorNotice message={submit.errorMessage} />
+        <FormTextField
+          control={control}
+          name="email"
+          rules={{ validate: (email) => isEmailAddress(email) || t('auth.emailInvalid') }}
+          label={t('auth.email')}
+          placeholder={t('auth.emailPlaceholder')}
+          hint={usesPassword ? undefined : t('auth.emailHint')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType={usesPassword ? 'next' : 'send'}
+          submitBehavior="submit"
+          onSubmitEditing={usesPassword ? () => setFocus('password') : submit.run}
+        />
+        {usesPassword && (
+          <FormTextField
+            control={control}
+            name="password"
+            rules={{ required: t('auth.passwordRequired') }}
+            label={t('auth.password')}
+            secureTextEntry
+            autoComplete="current-password"
+            autoCapitalize="none"
+            returnKeyType="go"
+            onSubmitEditing={submit.run}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+/** Records an error that the user cannot act on. */
+export function logError(error: unknown): void {
+  console.warn(error);
+}

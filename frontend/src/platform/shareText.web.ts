@@ -1,0 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await setStringAsync(message);
+  return 'copied';
+}

@@ -1,0 +1,31 @@
+import type { User } from '@tallygrove/core/api/userSchemas';
+import { type ApiClient, createApiClient } from '../api/createApiClient';
+import type { Services } from '../services';
+import { openSyncEngine, type SyncEngine } from '../sync/openSyncEngine';
+import { startSyncScheduler } from '../sync/startSyncScheduler';
+
+/** Everything that belongs to the signed-in account. */
+export interface Session {
+  userId: string;
+  api: ApiClient;
+  engine: SyncEngine;
+  close(): Promise<void>;
+}
+
+export async function openSession(services: Services, user: User): Promise<Session> {
+  const api = createApiClient(services.apiUrl, {
+    token: await services.tokenStore.read(),
+    userId: user.id,
+  });
+  const engine = await openSyncEngine(services, api, user);
+  const stopScheduler = startSyncScheduler(engine, api, services.openSocket);
+  return {
+    userId: user.id,
+    api,
+    engine,
+    close() {
+      stopScheduler();
+      return engine.close();
+    },
+  };
+}

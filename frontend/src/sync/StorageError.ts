@@ -1,0 +1,6 @@
+/** The device refused a write, usually because its storage is full. */
+export class StorageError extends Error {}
+
+export function throwStorageError(cause: unknown): never {
+  throw new StorageError(`device storage write failed: ${String(cause)}`);
+}

@@ -1,0 +1,34 @@
+import type { ApiClient } from '../api/createApiClient';
+import type { OpenSocket } from '../services';
+import { getRetryDelayMs } from './getRetryDelayMs';
+
+/** Keeps a WebSocket open and calls `onHint` for each message. Returns the function that closes it. */
+export function subscribeToChangeHints(
+  openSocket: OpenSocket,
+  api: ApiClient,
+  onHint: () => void,
+): () => void {
+  let socket: WebSocket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function connect(): void {
+    socket = openSocket(`${api.baseUrl.replace(/^http/, 'ws')}/live`, api.headers);
+    socket.onmessage = () => {
+      failureCount = 0;
+      onHint();
+    };
+    socket.onclose = () => {
+      failureCount += 1;
+      reconnectTimer = setTimeout(connect, getRetryDelayMs(failureCount));
+    };
+  }
+
+  connect();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onclose = null;
+    socket.onmessage = null;
+    socket.close();
+  };
+}

@@ -1,0 +1,28 @@
+import { createElement, type ReactNode, use } from 'react';
+import { createThemedStyles, useColors } from '../theme/ThemeContext';
+import { FONT_FAMILIES } from '../theme/tokens';
+import { type BaseInputProps, TextInputContext } from './TextInputContext';
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.body,
+    fontSize: 16,
+  },
+}));
+
+/** A themed input with no frame. Its container shows the focus. */
+export function BareInput({ style, ...inputProps }: BaseInputProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return createElement(use(TextInputContext), {
+    placeholderTextColor: colors.secondaryText,
+    cursorColor: colors.primary,
+    ...inputProps,
+    style: [styles.input, style],
+  });
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { SPACING, type SpacingName } from '../theme/tokens';
+
+const LARGE_TEXT_FONT_SCALE = 1.3;
+
+interface ColumnProps extends ViewProps {
+  gap?: SpacingName;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the remaining space of the parent. */
+  grows?: boolean;
+}
+
+export function Column({
+  gap,
+  align,
+  justify,
+  grows,
+  style,
+  ...viewProps
+}: ColumnProps): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      style={[
+        { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify },
+        grows && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({
+  wraps,
+  style,
+  ...columnProps
+}: ColumnProps & { wraps?: boolean }): ReactNode {
+  return (
+    <Column
+      gap="sm"
+      align="center"
+      {...columnProps}
+      style={[{ flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}
+
+/** Puts `trailing` at the right of `children`, or below them when the system text size is large. */
+export function SplitRow({
+  children,
+  trailing,
+}: {
+  children: ReactNode;
+  trailing: ReactNode;
+}): ReactNode {
+  if (useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE) {
+    return (
+      <Column gap="xs" align="flex-start">
+        <Column style={{ alignSelf: 'stretch' }}>{children}</Column>
+        {trailing}
+      </Column>
+    );
+  }
+  return (
+    <Row>
+      <Column grows>{children}</Column>
+      <Column align="flex-end" style={{ maxWidth: '65%' }}>
+        {trailing}
+      </Column>
+    </Row>
+  );
+}
