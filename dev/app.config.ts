@@ -1,0 +1,3 @@
+import appJson from '../frontend/app.json';
+
+export default appJson.expo;
