@@ -54,7 +54,7 @@ export async function recognizeReceipt(
   const passResults: TextLine[][] = [];
   for (const pass of RECOGNITION_PASSES) {
     passResults.push(await runPass(engine, textImage, pass));
-    scan = parseReceipt(passResults, currency);
+    scan = await parseReceipt(passResults, currency);
     if ((scan.isConfident && passResults.length >= MIN_PASS_COUNT) || !hasTimeLeft()) break;
   }
   return scan;

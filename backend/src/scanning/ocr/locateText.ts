@@ -15,13 +15,16 @@ interface LayoutResult {
   wordCount: number;
 }
 
-/** An upright photo, one with faint or small print, then the other three orientations. */
+/** An upright photo, then faint or small print, other orientations, and a deep shadow. */
 const LAYOUT_ATTEMPTS: LayoutAttempt[] = [
   { rotationDegrees: 0, pixelCount: 1_400_000 },
-  { rotationDegrees: 0, pixelCount: 3_500_000, blurSigma: 1.5, shouldKeepDarkAreas: true },
+  { rotationDegrees: 0, pixelCount: 2_800_000, blurSigma: 2, shouldStretchContrast: true },
   { rotationDegrees: 90, pixelCount: 1_400_000 },
   { rotationDegrees: 270, pixelCount: 1_400_000 },
   { rotationDegrees: 180, pixelCount: 1_400_000 },
+  { rotationDegrees: 18, pixelCount: 2_000_000 },
+  { rotationDegrees: -18, pixelCount: 2_000_000 },
+  { rotationDegrees: 0, pixelCount: 1_400_000, blurSigma: 1, shouldKeepDarkAreas: true },
 ];
 const SUFFICIENT_WORD_COUNT = 8;
 

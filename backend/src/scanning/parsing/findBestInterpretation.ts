@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isTotalKind } from './classifyLabel.ts';
 import { interpretRow, type Interpretation } from './interpretRow.ts';
 import type { ReceiptRow } from './mergePasses.ts';
@@ -37,7 +38,7 @@ function isRelevantRow({ kind, readings: [bestReading] }: ReceiptRow): boolean {
  * Chooses a role and a reading for each row by beam search, so that the labels, the votes of the
  * passes and the receipt's own arithmetic agree best.
  */
-export function findBestInterpretation(rows: ReceiptRow[]): Interpretation {
+export async function findBestInterpretation(rows: ReceiptRow[]): Promise<Interpretation> {
   const relevantRows = rows.filter(isRelevantRow);
   const beamWidth = Math.max(
     MIN_BEAM_WIDTH,
@@ -45,6 +46,7 @@ export function findBestInterpretation(rows: ReceiptRow[]): Interpretation {
   );
   let states = [EMPTY_INTERPRETATION];
   for (const row of relevantRows) {
+    await yieldToEventLoop();
     states = pruneStates(
       states.flatMap((state) => interpretRow(state, row)),
       beamWidth,

@@ -47,8 +47,9 @@ const IMPLAUSIBLE_SUM_SCORE = -0.5;
 /** Enough outvoted readings can be combined into any sum, so each one costs. */
 const OUTVOTED_READING_SCORE = -0.4;
 const KEYWORD_DOUBT_FACTOR = 0.7;
-const COMPUTED_TOTAL_SCORE = 0.6;
-const SIMILAR_COMPUTED_TOTAL_SCORE = 1.4;
+const COMPUTED_TOTAL_SCORE = 0.15;
+const PRINTED_SUBTOTAL_BONUS = 0.45;
+const SIMILAR_READING_BONUS = 0.8;
 
 function scoreRole(row: ReceiptRow, role: Role, reading: Reading): number {
   const roleScore = ROLE_SCORES[row.kind][role];
@@ -112,7 +113,11 @@ function applyComputedTotal(state: Interpretation, row: ReceiptRow): Interpretat
   const isSimilar = row.readings.some(({ amountMinor }) =>
     isWithinOneEdit(String(amountMinor), String(state.sumMinor)),
   );
-  const score = isSimilar ? SIMILAR_COMPUTED_TOTAL_SCORE : COMPUTED_TOTAL_SCORE;
+  const hasSubtotal = state.differencesMinor.length > 0;
+  const score =
+    COMPUTED_TOTAL_SCORE +
+    (hasSubtotal ? PRINTED_SUBTOTAL_BONUS : 0) +
+    (isSimilar ? SIMILAR_READING_BONUS : 0);
   return { ...state, section: 'footer', score: state.score + score };
 }
 

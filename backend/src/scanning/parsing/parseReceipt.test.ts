@@ -10,8 +10,8 @@ function parseLines(lines: string[], currency = 'USD') {
   return parseReceipt([createPass(lines)], currency);
 }
 
-function parseItemAmounts(lines: string[], currency = 'USD') {
-  return parseLines(lines, currency).items.map((item) => item.amountMinor);
+async function parseItemAmounts(lines: string[], currency = 'USD') {
+  return (await parseLines(lines, currency)).items.map((item) => item.amountMinor);
 }
 
 describe('languages', () => {
@@ -27,8 +27,8 @@ describe('languages', () => {
     ['Polish', 'Podsuma', 'SUMA PTU', 'Napiwek', 'DO ZAPŁATY', 'Gotówka', 'Reszta'],
   ])(
     'separates items from the summary in %s',
-    (_language, subtotal, tax, tip, total, cash, change) => {
-      const scan = parseLines(
+    async (_language, subtotal, tax, tip, total, cash, change) => {
+      const scan = await parseLines(
         [
           'Pizza 12,50',
           'Cola 3,20',
@@ -70,8 +70,8 @@ describe('currencies', () => {
     ['JOD', '3.25', '0.75', '4.00', [3250, 750], 4000],
   ])(
     'reads %s amounts such as %s',
-    (currency, first, second, total, expectedAmounts, expectedTotal) => {
-      const scan = parseLines(
+    async (currency, first, second, total, expectedAmounts, expectedTotal) => {
+      const scan = await parseLines(
         ['Table 12', `Menu ${first}`, `Tea ${second}`, `Total ${total}`],
         currency,
       );
@@ -86,63 +86,63 @@ describe('currencies', () => {
 });
 
 describe('items', () => {
-  it('takes the line total and drops the unit price from the name', () => {
-    expect(parseLines(['Bier 2 x 4,50 9,00', 'Summe 9,00'], 'EUR').items).toEqual([
+  it('takes the line total and drops the unit price from the name', async () => {
+    expect((await parseLines(['Bier 2 x 4,50 9,00', 'Summe 9,00'], 'EUR')).items).toEqual([
       { name: 'Bier', amountMinor: 900 },
     ]);
   });
 
-  it('joins an amount to the name on the line above', () => {
-    expect(parseLines(['Grilled salmon', '$21.00', 'Total $21.00']).items).toEqual([
+  it('joins an amount to the name on the line above', async () => {
+    expect((await parseLines(['Grilled salmon', '$21.00', 'Total $21.00'])).items).toEqual([
       { name: 'Grilled salmon', amountMinor: 2100 },
     ]);
   });
 
   it.each(['Discount 2.00', 'Happy hour -2.00', 'Happy hour 2.00-'])(
     'reads "%s" as a negative item',
-    (line) => {
-      expect(parseItemAmounts(['Wine 9.00', line, 'Soup 5.00', 'Total 12.00'])).toEqual([
+    async (line) => {
+      expect(await parseItemAmounts(['Wine 9.00', line, 'Soup 5.00', 'Total 12.00'])).toEqual([
         900, -200, 500,
       ]);
     },
   );
 
-  it('ignores dates, times, phone numbers and postal codes', () => {
+  it('ignores dates, times, phone numbers and postal codes', async () => {
     const header = ['Springfield 62704', '555-201-3344', '12.03.2026', '19:45:10'];
 
-    expect(parseItemAmounts([...header, 'Soup 5.00', 'Tea 2.00'])).toEqual([500, 200]);
+    expect(await parseItemAmounts([...header, 'Soup 5.00', 'Tea 2.00'])).toEqual([500, 200]);
   });
 
-  it('omits items that cost nothing', () => {
-    expect(parseItemAmounts(['Water 0.00', 'Soup 5.00', 'Total 5.00'])).toEqual([500]);
+  it('omits items that cost nothing', async () => {
+    expect(await parseItemAmounts(['Water 0.00', 'Soup 5.00', 'Total 5.00'])).toEqual([500]);
   });
 
-  it('keeps an item whose name contains a keyword when the subtotal includes it', () => {
+  it('keeps an item whose name contains a keyword when the subtotal includes it', async () => {
     expect(
-      parseItemAmounts(['Tri tip 18.00', 'Gift card 25.00', 'Tea 2.00', 'Subtotal 45.00']),
+      await parseItemAmounts(['Tri tip 18.00', 'Gift card 25.00', 'Tea 2.00', 'Subtotal 45.00']),
     ).toEqual([1800, 2500, 200]);
   });
 
-  it('keeps an item that equals the sum of the items above it', () => {
+  it('keeps an item that equals the sum of the items above it', async () => {
     expect(
-      parseItemAmounts(['Tea 2.00', 'Cake 3.00', 'Soup 5.00', 'Wine 9.00', 'Total 19.00']),
+      await parseItemAmounts(['Tea 2.00', 'Cake 3.00', 'Soup 5.00', 'Wine 9.00', 'Total 19.00']),
     ).toEqual([200, 300, 500, 900]);
   });
 
-  it('omits a category sum that has no keyword', () => {
+  it('omits a category sum that has no keyword', async () => {
     expect(
-      parseItemAmounts(['Soup 5.00', 'Tea 2.00', 'Food 7.00', 'Tax 0.70', 'Total 7.70']),
+      await parseItemAmounts(['Soup 5.00', 'Tea 2.00', 'Food 7.00', 'Tax 0.70', 'Total 7.70']),
     ).toEqual([500, 200]);
   });
 
-  it('reads a number before the amount as a quantity when the total requires it', () => {
-    expect(parseItemAmounts(['Stek 2 150,00', 'Kawa 12,00', 'Suma 162,00'], 'PLN')).toEqual([
+  it('reads a number before the amount as a quantity when the total requires it', async () => {
+    expect(await parseItemAmounts(['Stek 2 150,00', 'Kawa 12,00', 'Suma 162,00'], 'PLN')).toEqual([
       15000, 1200,
     ]);
   });
 
-  it('stays within the limits for item count and name length', () => {
-    const scan = parseLines([
+  it('stays within the limits for item count and name length', async () => {
+    const scan = await parseLines([
       ...Array(250).fill(`${'Long name '.repeat(12)} 1.00`),
       'Total 250.00',
     ]);
@@ -155,43 +155,49 @@ describe('items', () => {
 describe('total', () => {
   const items = ['Soup 5.00', 'Steak 20.00'];
 
-  it('does not add a tax that the prices include', () => {
-    expect(parseLines([...items, 'VAT 20% 4.17', 'Total 25.00'])).toMatchObject({
+  it('does not add a tax that the prices include', async () => {
+    expect(await parseLines([...items, 'VAT 20% 4.17', 'Total 25.00'])).toMatchObject({
       totalMinor: 2500,
       isConfident: true,
     });
   });
 
-  it('ignores a tax table below the total', () => {
-    expect(parseLines([...items, 'Summe 25.00', 'Netto 21.01', 'MwSt 3.99']).totalMinor).toBe(2500);
+  it('ignores a tax table below the total', async () => {
+    expect(
+      (await parseLines([...items, 'Summe 25.00', 'Netto 21.01', 'MwSt 3.99'])).totalMinor,
+    ).toBe(2500);
   });
 
-  it('prefers a later total that includes the tip', () => {
-    expect(parseLines([...items, 'Total 25.00', 'Tip 4.00', 'Total 29.00']).totalMinor).toBe(2900);
+  it('prefers a later total that includes the tip', async () => {
+    expect(
+      (await parseLines([...items, 'Total 25.00', 'Tip 4.00', 'Total 29.00'])).totalMinor,
+    ).toBe(2900);
   });
 
-  it('ignores a list of suggested tips', () => {
+  it('ignores a list of suggested tips', async () => {
     const suggestions = ['18% tip 4.50 total 29.50', '20% tip 5.00 total 30.00'];
 
-    expect(parseLines([...items, 'Total 25.00', ...suggestions]).totalMinor).toBe(2500);
+    expect((await parseLines([...items, 'Total 25.00', ...suggestions])).totalMinor).toBe(2500);
   });
 
-  it('computes an illegible total and is not confident', () => {
-    expect(parseLines([...items, 'Subtotal 25.00', 'Tax 2.10', 'Total ~#'])).toMatchObject({
+  it('computes an illegible total and is not confident', async () => {
+    expect(await parseLines([...items, 'Subtotal 25.00', 'Tax 2.10', 'Total ~#'])).toMatchObject({
       totalMinor: 2710,
       isConfident: false,
     });
   });
 
-  it('is not confident when an item is missing', () => {
-    expect(parseLines([...items, 'Subtotal 31.45', 'Tax 2.00', 'Total 33.45'])).toMatchObject({
-      totalMinor: 3345,
-      isConfident: false,
-    });
+  it('is not confident when an item is missing', async () => {
+    expect(await parseLines([...items, 'Subtotal 31.45', 'Tax 2.00', 'Total 33.45'])).toMatchObject(
+      {
+        totalMinor: 3345,
+        isConfident: false,
+      },
+    );
   });
 
-  it('is null for text without amounts', () => {
-    expect(parseLines(['Thank you', 'Come again'])).toEqual({
+  it('is null for text without amounts', async () => {
+    expect(await parseLines(['Thank you', 'Come again'])).toEqual({
       items: [],
       totalMinor: null,
       isConfident: false,
@@ -200,23 +206,23 @@ describe('total', () => {
 });
 
 describe('several passes', () => {
-  it('prefers an outvoted reading that makes the amounts add up', () => {
+  it('prefers an outvoted reading that makes the amounts add up', async () => {
     const passes = ['5.45', '5.45', '5.49'].map((amount) =>
       createPass([`Soup ${amount}`, 'Tea 2.00', 'Total 7.49']),
     );
 
-    expect(parseReceipt(passes, 'USD')).toMatchObject({
+    expect(await parseReceipt(passes, 'USD')).toMatchObject({
       items: [{ amountMinor: 549 }, { amountMinor: 200 }],
       isConfident: true,
     });
   });
 
-  it('repairs one digit of a disputed item from the total and is not confident', () => {
+  it('repairs one digit of a disputed item from the total and is not confident', async () => {
     const passes = ['5.45', '5.43'].map((amount) =>
       createPass([`Soup ${amount}`, 'Tea 2.00', 'Total 7.49']),
     );
 
-    expect(parseReceipt(passes, 'USD')).toMatchObject({
+    expect(await parseReceipt(passes, 'USD')).toMatchObject({
       items: [{ amountMinor: 549 }, { amountMinor: 200 }],
       isConfident: false,
     });
