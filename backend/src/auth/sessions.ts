@@ -1,0 +1,44 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { addSeconds } from 'date-fns/addSeconds';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { uuidv7 } from 'uuidv7';
+import type { Database } from '../db/database.ts';
+import { sessions } from './tables.ts';
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+export const SESSION_LIFETIME_SECONDS = 365 * 24 * 60 * 60;
+const TOKEN_BYTE_COUNT = 32;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(db: Database, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const expiresAt = addSeconds(new Date(), SESSION_LIFETIME_SECONDS).toISOString();
+  await db
+    .insert(sessions)
+    .values({ id: uuidv7(), userId, tokenHash: hashToken(token), expiresAt });
+  return token;
+}
+
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  const [session] = await db
+    .select({ id: sessions.id, userId: sessions.userId })
+    .from(sessions)
+    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, sql`now()`)));
+  return session;
+}
+
+export async function revokeSession(db: Database, { id }: Session): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+export async function revokeOtherSessions(db: Database, { id, userId }: Session): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, id)));
+}

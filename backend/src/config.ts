@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  SUPPORT_EMAIL: z.email(),
+  FILE_DIRECTORY: z.string(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  PRIVACY_URL: httpUrlSchema.optional(),
+  TERMS_URL: httpUrlSchema.optional(),
+});
+
+export type Config = z.infer<typeof environmentSchema>;
+
+export class ConfigError extends Error {}
+
+/** Validates environment variables. An empty variable counts as unset. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.infer<Schema> {
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const result = schema.safeParse(variables, {
+    error: ({ input }) => (input === undefined ? 'is not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(
+    ({ path, message }) => `  ${path.join('.')}: ${message}`,
+  );
+  throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(environmentSchema, environment);
+}

@@ -1,0 +1,9 @@
+import type { Database } from './database.ts';
+
+/** Runs `read` in a read-only transaction in which every query sees the same snapshot. */
+export function readSnapshot<Result>(
+  db: Database,
+  read: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}

@@ -1,0 +1,81 @@
+import type { Expense, ExpenseContent, ExpenseRevision } from '@tallygrove/core/api/expenseSchemas';
+import { DomainError } from '@tallygrove/core/errors';
+import { assertValidChange } from '@tallygrove/core/expenses/assertValidChange';
+import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
+import { and, eq } from 'drizzle-orm';
+import { type GroupWrite, updateGroup } from '../groups/lockGroup.ts';
+import { attachReceipt } from '../images/attachReceipt.ts';
+import { buildRevisionRow } from './revisions.ts';
+import { expenseRevisions, expenses } from './tables.ts';
+
+function getAbsoluteMinor({ deletedAt, amountMinor }: Expense): number {
+  return deletedAt ? 0 : Math.abs(amountMinor);
+}
+
+/** Keeps the group's absolute total, and so every balance, within the safe integer range. */
+export async function addToAbsoluteTotal(
+  write: GroupWrite,
+  differenceMinor: number,
+): Promise<void> {
+  if (differenceMinor === 0) return;
+  const absoluteTotalMinor = write.group.absoluteTotalMinor + differenceMinor;
+  if (!Number.isSafeInteger(absoluteTotalMinor)) {
+    throw new DomainError(
+      'group_amount_limit',
+      "the sum of a group's absolute amounts must be less than 2^53",
+    );
+  }
+  await updateGroup(write, { absoluteTotalMinor });
+}
+
+/** Builds version 1 of an expense, created by the write's actor at the write's sequence. */
+export function buildNewExpense(
+  { group, actor, now }: GroupWrite,
+  id: string,
+  content: ExpenseContent,
+): Expense {
+  return buildExpense(
+    {
+      id,
+      groupId: group.id,
+      createdBy: actor.id,
+      createdAt: now,
+      creationSequence: group.changeSequence,
+    },
+    content,
+  );
+}
+
+/** Validates and inserts a new expense with its first revision. */
+export async function insertExpense(
+  write: GroupWrite,
+  expense: Expense,
+  occurrenceIndex: number | null = null,
+): Promise<void> {
+  assertValidChange(null, expense, write.people);
+  await addToAbsoluteTotal(write, getAbsoluteMinor(expense));
+  await write.db
+    .insert(expenses)
+    .values({ ...expense, occurrenceIndex, changeSequence: write.group.changeSequence });
+  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, 'created'));
+  await attachReceipt(write, expense);
+}
+
+/** Validates `changed` and stores it as the next version of `previous`, with a revision. */
+export async function saveExpenseVersion(
+  write: GroupWrite,
+  previous: Expense,
+  changed: Expense,
+  action: ExpenseRevision['action'],
+): Promise<Expense> {
+  const expense = { ...changed, version: previous.version + 1 };
+  assertValidChange(previous, expense, write.people);
+  await addToAbsoluteTotal(write, getAbsoluteMinor(expense) - getAbsoluteMinor(previous));
+  await write.db
+    .update(expenses)
+    .set({ ...expense, changeSequence: write.group.changeSequence })
+    .where(and(eq(expenses.groupId, expense.groupId), eq(expenses.id, expense.id)));
+  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, action));
+  if (expense.receiptUrl !== previous.receiptUrl) await attachReceipt(write, expense);
+  return expense;
+}

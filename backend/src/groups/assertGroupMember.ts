@@ -1,0 +1,33 @@
+import type { Person } from '@tallygrove/core/api/groupSchemas';
+import { DomainError } from '@tallygrove/core/errors';
+import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../db/database.ts';
+import { people, personColumns } from './tables.ts';
+
+export function createGroupNotFoundError(groupId: string): DomainError {
+  return new DomainError(
+    'group_not_found',
+    `groupId (${groupId}) does not exist or the caller is not a member`,
+  );
+}
+
+export function listPeople(db: Database, groupId: string): Promise<Person[]> {
+  return db
+    .select(personColumns)
+    .from(people)
+    .where(eq(people.groupId, groupId))
+    .orderBy(people.id);
+}
+
+/** The one membership check. Anyone but a current member gets the same 404 as for an unknown group. */
+export async function assertGroupMember(
+  db: Database,
+  userId: string,
+  groupId: string,
+): Promise<{ actor: Person; people: Person[] }> {
+  const groupPeople = await listPeople(db, groupId);
+  const actor = groupPeople.find((person) => person.userId === userId && isActivePerson(person));
+  if (!actor) throw createGroupNotFoundError(groupId);
+  return { actor, people: groupPeople };
+}

@@ -1,0 +1,118 @@
+import type { Person } from '@tallygrove/core/api/groupSchemas';
+import { DomainError } from '@tallygrove/core/errors';
+import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
+import { eq, sql } from 'drizzle-orm';
+import type { Write } from '../sync/runWrite.ts';
+import { assertGroupMember, createGroupNotFoundError, listPeople } from './assertGroupMember.ts';
+import { type GroupRow, groups, memberships } from './tables.ts';
+
+/** A write that holds a group's lock. It stamps each changed row with `group.changeSequence`. */
+export interface GroupWrite extends Write {
+  group: GroupRow;
+  people: Person[];
+  /** The person that revisions and activity events name. */
+  actor: Person;
+}
+
+async function incrementChangeSequence(
+  write: Write,
+  groupId: string,
+  updatedAt: string | undefined,
+): Promise<GroupRow> {
+  const [group] = await write.db
+    .update(groups)
+    .set({ changeSequence: sql`${groups.changeSequence} + 1`, updatedAt })
+    .where(eq(groups.id, groupId))
+    .returning();
+  if (!group) throw createGroupNotFoundError(groupId);
+  return group;
+}
+
+function createGroupWrite(
+  write: Write,
+  group: GroupRow,
+  people: Person[],
+  actor: Person,
+): GroupWrite {
+  for (const { userId, removedAt } of people) {
+    if (userId && !removedAt) write.changedUserIds.add(userId);
+  }
+  return { ...write, group, people, actor };
+}
+
+/** Locks a group for one of its members, also when the group is deleted. */
+export async function lockGroupIncludingDeleted(
+  write: Write,
+  userId: string,
+  groupId: string,
+): Promise<GroupWrite> {
+  const group = await incrementChangeSequence(write, groupId, write.now);
+  const { people, actor } = await assertGroupMember(write.db, userId, groupId);
+  return createGroupWrite(write, group, people, actor);
+}
+
+/**
+ * Locks a non-deleted group for one of its members. To avoid deadlocks, lock several groups in id
+ * order, and groups before users.
+ */
+export async function lockGroup(
+  write: Write,
+  userId: string,
+  groupId: string,
+): Promise<GroupWrite> {
+  const groupWrite = await lockGroupIncludingDeleted(write, userId, groupId);
+  if (groupWrite.group.deletedAt)
+    throw new DomainError('group_deleted', `groupId (${groupId}) is deleted`);
+  return groupWrite;
+}
+
+/** Locks a group with no membership check, for a job, a signed callback or a verified invite code. */
+export async function lockGroupAsPerson(
+  write: Write,
+  groupId: string,
+  personId: string,
+): Promise<GroupWrite> {
+  const group = await incrementChangeSequence(write, groupId, write.now);
+  const people = await listPeople(write.db, groupId);
+  const actor = people.find(({ id }) => id === personId);
+  if (!actor)
+    throw new DomainError('person_not_in_group', `personId (${personId}) is not in this group`);
+  return createGroupWrite(write, group, people, actor);
+}
+
+/** Locks all of a user's groups. Leaves `updatedAt`, which orders the group list, unchanged. */
+export async function lockUserGroups(write: Write, userId: string): Promise<GroupWrite[]> {
+  const rows = await write.db
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, userId))
+    .orderBy(memberships.groupId);
+  const groupWrites: GroupWrite[] = [];
+  for (const { groupId } of rows) {
+    const group = await incrementChangeSequence(write, groupId, undefined);
+    const { people, actor } = await assertGroupMember(write.db, userId, groupId);
+    groupWrites.push(createGroupWrite(write, group, people, actor));
+  }
+  return groupWrites;
+}
+
+export async function updateGroup(write: GroupWrite, changes: Partial<GroupRow>): Promise<void> {
+  await write.db.update(groups).set(changes).where(eq(groups.id, write.group.id));
+  write.group = { ...write.group, ...changes };
+}
+
+/**
+ * Reserves `count` more sequences and returns the first. A write that changes several expenses gives
+ * each its own sequence, because sync pages and cache chunks are sequence ranges.
+ */
+export async function reserveSequences(write: GroupWrite, count: number): Promise<number> {
+  const firstSequence = write.group.changeSequence + 1;
+  await updateGroup(write, { changeSequence: write.group.changeSequence + count });
+  return firstSequence;
+}
+
+export function assertCreatorRights({ group, actor }: GroupWrite): void {
+  if (!hasCreatorRights(group, actor.id)) {
+    throw new DomainError('creator_required', `personId (${actor.id}) is not the group's creator`);
+  }
+}

@@ -1,0 +1,123 @@
+import type {
+  Expense,
+  ExpenseContent,
+  UpdateExpenseRequest,
+} from '@tallygrove/core/api/expenseSchemas';
+import { DomainError } from '@tallygrove/core/errors';
+import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
+import { LIMITS } from '@tallygrove/core/limits';
+import { countDueCopies } from '@tallygrove/core/recurrence/countDueCopies';
+import { getNextDueDate } from '@tallygrove/core/recurrence/getNextDueDate';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { uuidv7 } from 'uuidv7';
+import type { GroupWrite } from '../groups/lockGroup.ts';
+import { enqueueJob } from '../jobs/enqueueJob.ts';
+import { getDateInTimeZone } from './getDateInTimeZone.ts';
+import { getSeries, updateSeries } from './seriesQueries.ts';
+import { recurringSeries, type SeriesRow } from './tables.ts';
+
+/** A receipt and a conversion belong to one bill, so copies have neither. */
+function buildTemplate({ people }: GroupWrite, content: ExpenseContent): ExpenseContent {
+  const participantIds = getParticipantIds(content);
+  const personId = people.find(({ id, removedAt }) => removedAt && participantIds.has(id))?.id;
+  if (personId)
+    throw new DomainError(
+      'person_removed',
+      `a recurring bill must not include removed personId (${personId})`,
+      { personId },
+    );
+  return { ...content, receiptUrl: null, items: [], convertedFrom: null };
+}
+
+/** Continues a series with its first period after today. Earlier periods get no copy. */
+async function scheduleAfterToday(
+  write: GroupWrite,
+  { id, template, timeZone }: SeriesRow,
+): Promise<void> {
+  const nextDueDate = getNextDueDate(template, getDateInTimeZone(write.now, timeZone));
+  await updateSeries(write, id, { template, nextDueDate, stoppedByExpenseId: null });
+}
+
+/** Returns the id of a new series that repeats `content`, or null when it does not repeat. */
+export async function startSeries(
+  write: GroupWrite,
+  content: ExpenseContent,
+  timeZone: string,
+): Promise<string | null> {
+  if (content.recurrence === 'none') return null;
+  const pastCopyCount = countDueCopies(
+    content.date,
+    content.recurrence,
+    getDateInTimeZone(write.now, timeZone),
+  );
+  if (pastCopyCount > LIMITS.recurringPastCopyCount) {
+    throw new DomainError(
+      'recurring_copy_limit',
+      `past copies (${pastCopyCount}) must not exceed ${LIMITS.recurringPastCopyCount}`,
+    );
+  }
+
+  const id = uuidv7();
+  await write.db.insert(recurringSeries).values({
+    groupId: write.group.id,
+    id,
+    template: buildTemplate(write, content),
+    timeZone,
+    nextDueDate: getNextDueDate(content, content.date),
+    nextOccurrenceIndex: 1,
+    createdBy: write.actor.id,
+    changeSequence: write.group.changeSequence,
+  });
+  if (pastCopyCount > 0) await enqueueJob(write.db, 'createDueCopies', {});
+  return id;
+}
+
+export async function stopSeries(
+  write: GroupWrite,
+  seriesId: string,
+  stoppedByExpenseId: string | null = null,
+): Promise<void> {
+  const { nextDueDate } = await getSeries(write, seriesId);
+  if (nextDueDate) await updateSeries(write, seriesId, { nextDueDate: null, stoppedByExpenseId });
+}
+
+/** Starts, changes or stops the series of an edited expense, and returns the expense's seriesId. */
+export async function applyEditToSeries(
+  write: GroupWrite,
+  previous: Expense,
+  { content, seriesScope, timeZone }: UpdateExpenseRequest,
+): Promise<string | null> {
+  if (!previous.seriesId) return startSeries(write, content, timeZone);
+  if (seriesScope === 'single') return previous.seriesId;
+
+  const series = await getSeries(write, previous.seriesId);
+  const keepsSchedule =
+    series.nextDueDate !== null &&
+    content.recurrence === series.template.recurrence &&
+    content.date === previous.date;
+  if (content.recurrence === 'none') await stopSeries(write, series.id);
+  else if (keepsSchedule)
+    await updateSeries(write, series.id, {
+      template: buildTemplate(write, { ...content, date: series.template.date }),
+    });
+  else await scheduleAfterToday(write, { ...series, template: buildTemplate(write, content) });
+  return series.id;
+}
+
+export async function resumeSeriesStoppedBy(write: GroupWrite, expense: Expense): Promise<void> {
+  if (!expense.seriesId) return;
+  const series = await getSeries(write, expense.seriesId);
+  if (series.stoppedByExpenseId === expense.id)
+    await scheduleAfterToday(write, { ...series, template: buildTemplate(write, series.template) });
+}
+
+/** Skips the periods that passed while the group was deleted, so a restore keeps its balances. */
+export async function skipElapsedGroupPeriods(write: GroupWrite): Promise<void> {
+  const activeSeries = await write.db
+    .select()
+    .from(recurringSeries)
+    .where(
+      and(eq(recurringSeries.groupId, write.group.id), isNotNull(recurringSeries.nextDueDate)),
+    );
+  for (const series of activeSeries) await scheduleAfterToday(write, series);
+}

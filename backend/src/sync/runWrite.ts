@@ -1,0 +1,32 @@
+import type { Database } from '../db/database.ts';
+import type { Dependencies } from '../dependencies.ts';
+
+/** An open write transaction. */
+export interface Write {
+  db: Database;
+  /** The timestamp of every row that the transaction changes. */
+  now: string;
+  /** Users whose devices are told to sync after the commit. */
+  changedUserIds: Set<string>;
+  /** Origin of the web app, for links in the emails that the transaction enqueues. */
+  publicUrl: string;
+  isPushEnabled: boolean;
+}
+
+export async function runWrite<Result>(
+  { db, changeHub, settings, pushSender }: Dependencies,
+  applyWrite: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  const changedUserIds = new Set<string>();
+  const result = await db.transaction((transaction) =>
+    applyWrite({
+      db: transaction,
+      now: new Date().toISOString(),
+      changedUserIds,
+      publicUrl: settings.publicUrl,
+      isPushEnabled: pushSender !== null,
+    }),
+  );
+  changeHub.publish(changedUserIds);
+  return result;
+}
