@@ -108,6 +108,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     { schema: { summary: 'Revoke this session', response: EMPTY_RESPONSE } },
     async ({ session }, reply) => {
       await revokeSession(db, session);
+      changeHub.publish([session.userId]);
       reply.clearCookie(SESSION_COOKIE_NAME);
       return {};
     },

@@ -35,6 +35,11 @@ export async function findSession(db: Database, token: string): Promise<Session 
   return session;
 }
 
+export async function isSessionActive(db: Database, { id }: Session): Promise<boolean> {
+  const isActive = and(eq(sessions.id, id), gt(sessions.expiresAt, sql`now()`));
+  return (await db.$count(sessions, isActive)) > 0;
+}
+
 export async function revokeSession(db: Database, { id }: Session): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, id));
 }
