@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import type { GroupExpense } from '../store/selectors';
@@ -8,7 +8,7 @@ import { ListScreen } from '../ui/ListScreen';
 import { SectionLabel } from '../ui/Section';
 import { usePageGutter } from '../ui/usePageGutter';
 import { buildMonthItems, type MonthItem } from './buildMonthItems';
-import { ExpenseRow } from './ExpenseRow';
+import { ExpenseRow, type ExpenseRowProps } from './ExpenseRow';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 interface ExpenseListScreenProps {
@@ -17,6 +17,8 @@ interface ExpenseListScreenProps {
   header?: ReactElement;
   emptyState: ReactElement;
   showsGroup?: boolean;
+  /** Replaces `ExpenseRow`, for example to add swipe actions. */
+  rowComponent?: ComponentType<ExpenseRowProps>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -34,6 +36,7 @@ export function ExpenseListScreen({
   header,
   emptyState,
   showsGroup,
+  rowComponent: RowComponent = ExpenseRow,
 }: ExpenseListScreenProps): ReactNode {
   const styles = useStyles();
   const gutter = usePageGutter();
@@ -60,7 +63,7 @@ export function ExpenseListScreen({
           </View>
         ) : (
           <View style={styles.row}>
-            <ExpenseRow view={item.view} expense={item.expense} showsGroup={showsGroup} />
+            <RowComponent view={item.view} expense={item.expense} showsGroup={showsGroup} />
           </View>
         )
       }

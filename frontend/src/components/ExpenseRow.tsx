@@ -55,7 +55,7 @@ function ExpenseEffect({ view, expense }: GroupExpense): ReactNode {
   );
 }
 
-interface ExpenseRowProps extends GroupExpense {
+export interface ExpenseRowProps extends GroupExpense {
   /** For a list that mixes groups. */
   showsGroup?: boolean;
   /** Runs before the detail screen opens, for example to close a sheet. */

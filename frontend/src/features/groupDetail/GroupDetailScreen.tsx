@@ -1,5 +1,45 @@
-import type { ReactNode } from 'react';
+import { getFriendId } from '@tallygrove/core/groups/groupRoles';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import type { GroupView } from '../../store/appStore';
+import { useGroup } from '../../store/hooks';
+import { IconButton } from '../../ui/IconButton';
+import { DeletedGroupScreen } from './DeletedGroupScreen';
+import { GroupExpenseList } from './GroupExpenseList';
 
-export function GroupDetailScreen(): ReactNode {
-  return null;
+function findPairFriendId({ group, people, me }: GroupView): string | undefined {
+  const friend = group.isPrivatePair ? people.find(({ id }) => id !== me.id) : undefined;
+  return friend && getFriendId(friend);
+}
+
+export function GroupDetailScreen({ navigation, route }: ScreenProps<'GroupDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { groupId } = route.params;
+  const view = useGroup(groupId);
+  const isActive = view !== undefined && !view.group.deletedAt;
+  const friendId = isActive ? findPairFriendId(view) : undefined;
+
+  useEffect(() => {
+    if (friendId) navigation.replace('FriendDetail', { friendId });
+  }, [navigation, friendId]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        isActive && (
+          <IconButton
+            icon={Settings}
+            label={t('navigation.GroupSettings')}
+            onPress={() => navigation.navigate('GroupSettings', { groupId })}
+          />
+        ),
+    });
+  }, [navigation, groupId, isActive, t]);
+
+  if (!view) return <UnavailableScreen />;
+  if (!isActive) return <DeletedGroupScreen view={view} />;
+  return friendId ? null : <GroupExpenseList key={groupId} view={view} />;
 }

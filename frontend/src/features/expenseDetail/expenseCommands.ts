@@ -1,0 +1,72 @@
+import type { ExpenseContent, SeriesScope } from '@tallygrove/core/api/expenseSchemas';
+import { DomainError } from '@tallygrove/core/errors';
+import { assertValidChange } from '@tallygrove/core/expenses/assertValidChange';
+import {
+  applyDeletion,
+  applyEdit,
+  applyRestoration,
+} from '@tallygrove/core/expenses/expenseTransitions';
+import { getExpenseTitle } from '../../components/expenseText';
+import { showErrorToast } from '../../components/useAsyncAction';
+import { getDeviceTimeZone } from '../../i18n/deviceLocale';
+import { i18n } from '../../i18n/i18n';
+import type { Session } from '../../session/openSession';
+import { findExpense, type GroupExpense } from '../../store/selectors';
+import { showToast } from '../../ui/toast';
+
+/** Reads the expense when it is called, because an accepted deletion changes the version. */
+export async function restoreExpense({ engine }: Session, expenseId: string): Promise<void> {
+  const current = findExpense(engine.store.getState().groups, expenseId);
+  if (!current)
+    throw new DomainError('expense_not_found', `expenseId (${expenseId}) is not in the store`);
+  const { view, expense } = current;
+  if (!expense.deletedAt) return;
+
+  assertValidChange(expense, applyRestoration(expense, new Date().toISOString()), view.people);
+  await engine.enqueueMutation({
+    type: 'restoreExpense',
+    id: expense.id,
+    groupId: expense.groupId,
+    baseVersion: expense.version,
+  });
+  showToast(i18n.t('expenseDetail.deletion.restored', { title: getExpenseTitle(view, expense) }));
+}
+
+export async function deleteExpense(
+  session: Session,
+  { view, expense }: GroupExpense,
+  seriesScope: SeriesScope,
+): Promise<void> {
+  assertValidChange(expense, applyDeletion(expense, new Date().toISOString()), view.people);
+  await session.engine.enqueueMutation({
+    type: 'deleteExpense',
+    id: expense.id,
+    groupId: expense.groupId,
+    baseVersion: expense.version,
+    seriesScope,
+  });
+  showToast(i18n.t('expenseDetail.deletion.done', { title: getExpenseTitle(view, expense) }), {
+    action: {
+      label: i18n.t('shared.undo'),
+      onPress: () => restoreExpense(session, expense.id).catch(showErrorToast),
+    },
+  });
+}
+
+/** Saves `content` as a new version. A recurring bill's future copies are not affected. */
+export async function replaceExpenseContent(
+  { engine }: Session,
+  { view, expense }: GroupExpense,
+  content: ExpenseContent,
+): Promise<void> {
+  assertValidChange(expense, applyEdit(expense, content, new Date().toISOString()), view.people);
+  await engine.enqueueMutation({
+    type: 'updateExpense',
+    id: expense.id,
+    groupId: expense.groupId,
+    baseVersion: expense.version,
+    content,
+    seriesScope: 'single',
+    timeZone: getDeviceTimeZone(),
+  });
+}
