@@ -94,6 +94,13 @@ CREATE TABLE "expenses" (
 	CONSTRAINT "expenses_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "departures" (
+	"group_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "departures_group_id_person_id_pk" PRIMARY KEY("group_id","person_id")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -145,14 +152,31 @@ CREATE TABLE "images" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "claims" (
+	"group_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"has_had_account" boolean NOT NULL,
+	CONSTRAINT "claims_group_id_person_id_pk" PRIMARY KEY("group_id","person_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"group_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
 	"email" text NOT NULL,
+	"inviter_id" uuid NOT NULL,
 	"inviter_name" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "invitations_group_id_id_pk" PRIMARY KEY("group_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"person_id" uuid,
+	"invitation_id" uuid,
+	"status" text DEFAULT 'active' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "recurring_series" (
@@ -204,11 +228,15 @@ ALTER TABLE "budgets" ADD CONSTRAINT "budgets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "comments" ADD CONSTRAINT "comments_expense_fk" FOREIGN KEY ("group_id","expense_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expense_revisions" ADD CONSTRAINT "expense_revisions_expense_fk" FOREIGN KEY ("group_id","expense_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departures" ADD CONSTRAINT "departures_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departures" ADD CONSTRAINT "departures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_series" ADD CONSTRAINT "recurring_series_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_group_id_change_sequence_index" ON "activity_events" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -219,8 +247,10 @@ CREATE UNIQUE INDEX "expenses_group_id_change_sequence_index" ON "expenses" USIN
 CREATE UNIQUE INDEX "expenses_group_id_series_id_occurrence_index_index" ON "expenses" USING btree ("group_id","series_id","occurrence_index") WHERE occurrence_index is not null;--> statement-breakpoint
 CREATE INDEX "expenses_deleted_at_index" ON "expenses" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "expenses_created_at_index" ON "expenses" USING btree ("created_at") WHERE payment_status = 'pending';--> statement-breakpoint
+CREATE INDEX "departures_user_id_index" ON "departures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_index" ON "memberships" USING btree ("group_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_user_id_group_id_index" ON "people" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invite_codes_group_id_index" ON "invite_codes" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "recurring_series_next_due_date_index" ON "recurring_series" USING btree ("next_due_date");
