@@ -1,19 +1,21 @@
 import type { NewPerson } from '@tallygrove/core/api/groupSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { buildPerson, buildUserPerson } from '@tallygrove/core/groups/buildPerson';
+import { sendInvitationWithinLimit } from '../invitations/sendInvitation.ts';
 import { getUserRow } from '../users/userQueries.ts';
-import type { GroupWrite } from './lockGroup.ts';
+import { findUserPerson } from './departures.ts';
+import { getActorUserId, type GroupWrite } from './lockGroup.ts';
 import { addMembership, areFriends } from './memberships.ts';
 import { insertPerson } from './personQueries.ts';
 
 async function addFriend(write: GroupWrite, personId: string, friendUserId: string): Promise<void> {
-  if (write.people.some(({ userId }) => userId === friendUserId)) {
+  if (await findUserPerson(write, friendUserId)) {
     throw new DomainError(
       'already_member',
       `userId (${friendUserId}) already has a person in this group`,
     );
   }
-  if (!write.actor.userId || !(await areFriends(write.db, write.actor.userId, friendUserId))) {
+  if (!(await areFriends(write.db, getActorUserId(write), friendUserId))) {
     throw new DomainError('not_found', `userId (${friendUserId}) is not a friend of the caller`);
   }
   await insertPerson(
@@ -23,8 +25,9 @@ async function addFriend(write: GroupWrite, personId: string, friendUserId: stri
   await addMembership(write, friendUserId, personId);
 }
 
-/** Adds an existing friend as a member, or anyone else as a placeholder. */
+/** Adds an existing friend as a member, or anyone else as a placeholder, invited if it has an email. */
 export async function addPerson(write: GroupWrite, newPerson: NewPerson): Promise<void> {
-  if (newPerson.userId) await addFriend(write, newPerson.id, newPerson.userId);
-  else await insertPerson(write, buildPerson(write.group.id, newPerson));
+  if (newPerson.userId) return addFriend(write, newPerson.id, newPerson.userId);
+  await insertPerson(write, buildPerson(write.group.id, newPerson));
+  if (newPerson.email) await sendInvitationWithinLimit(write, newPerson.id, newPerson.email);
 }

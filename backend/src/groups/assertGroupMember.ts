@@ -20,6 +20,10 @@ export function listPeople(db: Database, groupId: string): Promise<Person[]> {
     .orderBy(people.id);
 }
 
+export function findMember(groupPeople: Person[], userId: string): Person | undefined {
+  return groupPeople.find((person) => person.userId === userId && isActivePerson(person));
+}
+
 /** The one membership check. Anyone but a current member gets the same 404 as for an unknown group. */
 export async function assertGroupMember(
   db: Database,
@@ -27,7 +31,7 @@ export async function assertGroupMember(
   groupId: string,
 ): Promise<{ actor: Person; people: Person[] }> {
   const groupPeople = await listPeople(db, groupId);
-  const actor = groupPeople.find((person) => person.userId === userId && isActivePerson(person));
+  const actor = findMember(groupPeople, userId);
   if (!actor) throw createGroupNotFoundError(groupId);
   return { actor, people: groupPeople };
 }

@@ -5,6 +5,7 @@ import type { Write } from '../sync/runWrite.ts';
 import { getUserRow } from '../users/userQueries.ts';
 import { addPerson } from './addPerson.ts';
 import type { GroupWrite } from './lockGroup.ts';
+import { lockUsers } from './lockUsers.ts';
 import { addMembership } from './memberships.ts';
 import { insertPerson } from './personQueries.ts';
 import { groups } from './tables.ts';
@@ -22,6 +23,10 @@ export async function createGroup(
     absoluteTotalMinor: 0,
   };
   await write.db.insert(groups).values(group);
+  await lockUsers(write, {
+    userIds: [userId, ...request.people.flatMap((person) => person.userId ?? [])],
+    emails: request.people.flatMap((person) => person.email ?? []),
+  });
 
   const actor = buildUserPerson(group.id, request.creatorId, await getUserRow(write.db, userId));
   const groupWrite: GroupWrite = { ...write, group, actor, people: [] };

@@ -3,6 +3,7 @@ import { DomainError } from '@tallygrove/core/errors';
 import { assertPeopleInGroup } from '@tallygrove/core/expenses/assertValidChange';
 import { splitAmount } from '@tallygrove/core/expenses/splitAmount';
 import { recordActivity } from '../activity/recordActivity.ts';
+import { invalidateInvitationLists, listInvitedEmails } from '../invitations/groupInvitations.ts';
 import { skipElapsedGroupPeriods } from '../recurring/scheduleSeries.ts';
 import { assertCreatorRights, type GroupWrite, updateGroup } from './lockGroup.ts';
 import { getPerson, updatePerson } from './personQueries.ts';
@@ -13,6 +14,7 @@ export async function updateGroupSettings(
 ): Promise<void> {
   assertCreatorRights(write);
   await updateGroup(write, settings);
+  await invalidateInvitationLists(write, await listInvitedEmails(write));
   await recordActivity(write, 'group_updated', write.group.id);
 }
 
@@ -35,6 +37,7 @@ export async function deleteGroup(write: GroupWrite): Promise<void> {
   assertCreatorRights(write);
   if (write.group.deletedAt) return;
   await updateGroup(write, { deletedAt: write.now });
+  await invalidateInvitationLists(write, await listInvitedEmails(write));
   await recordActivity(write, 'group_deleted', write.group.id);
 }
 
@@ -43,6 +46,7 @@ export async function restoreGroup(write: GroupWrite): Promise<void> {
   if (!write.group.deletedAt) return;
   await updateGroup(write, { deletedAt: null });
   await skipElapsedGroupPeriods(write);
+  await invalidateInvitationLists(write, await listInvitedEmails(write));
   await recordActivity(write, 'group_restored', write.group.id);
 }
 

@@ -3,7 +3,12 @@ import { DomainError } from '@tallygrove/core/errors';
 import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import { eq, sql } from 'drizzle-orm';
 import type { Write } from '../sync/runWrite.ts';
-import { assertGroupMember, createGroupNotFoundError, listPeople } from './assertGroupMember.ts';
+import {
+  assertGroupMember,
+  createGroupNotFoundError,
+  findMember,
+  listPeople,
+} from './assertGroupMember.ts';
 import { type GroupRow, groups, memberships } from './tables.ts';
 
 /** A write that holds a group's lock. It stamps each changed row with `group.changeSequence`. */
@@ -40,6 +45,10 @@ function createGroupWrite(
   return { ...write, group, people, actor };
 }
 
+export function assertGroupNotDeleted({ id, deletedAt }: GroupRow): void {
+  if (deletedAt) throw new DomainError('group_deleted', `groupId (${id}) is deleted`);
+}
+
 /** Locks a group for one of its members, also when the group is deleted. */
 export async function lockGroupIncludingDeleted(
   write: Write,
@@ -61,12 +70,37 @@ export async function lockGroup(
   groupId: string,
 ): Promise<GroupWrite> {
   const groupWrite = await lockGroupIncludingDeleted(write, userId, groupId);
-  if (groupWrite.group.deletedAt)
-    throw new DomainError('group_deleted', `groupId (${groupId}) is deleted`);
+  assertGroupNotDeleted(groupWrite.group);
   return groupWrite;
 }
 
-/** Locks a group with no membership check, for a job, a signed callback or a verified invite code. */
+/** Like `lockGroup`, for a write that changes no synced row and so needs no new sequence. */
+export async function lockGroupWithoutChange(
+  write: Write,
+  userId: string,
+  groupId: string,
+): Promise<GroupWrite> {
+  const [group] = await write.db
+    .select()
+    .from(groups)
+    .where(eq(groups.id, groupId))
+    .for('no key update');
+  if (!group) throw createGroupNotFoundError(groupId);
+  const { people, actor } = await assertGroupMember(write.db, userId, groupId);
+  assertGroupNotDeleted(group);
+  return { ...write, group, people, actor };
+}
+
+/** Locks a non-deleted group with no membership check, for an invite code or an invitation. */
+export async function lockGroupAsCreator(write: Write, groupId: string): Promise<GroupWrite> {
+  const [group] = await write.db.select().from(groups).where(eq(groups.id, groupId));
+  if (!group) throw createGroupNotFoundError(groupId);
+  const groupWrite = await lockGroupAsPerson(write, groupId, group.creatorId);
+  assertGroupNotDeleted(groupWrite.group);
+  return groupWrite;
+}
+
+/** Locks a group with no membership check, for a job or a signed callback. */
 export async function lockGroupAsPerson(
   write: Write,
   groupId: string,
@@ -90,8 +124,10 @@ export async function lockUserGroups(write: Write, userId: string): Promise<Grou
   const groupWrites: GroupWrite[] = [];
   for (const { groupId } of rows) {
     const group = await incrementChangeSequence(write, groupId, undefined);
-    const { people, actor } = await assertGroupMember(write.db, userId, groupId);
-    groupWrites.push(createGroupWrite(write, group, people, actor));
+    const people = await listPeople(write.db, groupId);
+    // A concurrent write can remove the user until this one holds the group's lock.
+    const actor = findMember(people, userId);
+    if (actor) groupWrites.push(createGroupWrite(write, group, people, actor));
   }
   return groupWrites;
 }
@@ -109,6 +145,16 @@ export async function reserveSequences(write: GroupWrite, count: number): Promis
   const firstSequence = write.group.changeSequence + 1;
   await updateGroup(write, { changeSequence: write.group.changeSequence + count });
   return firstSequence;
+}
+
+export function getActorUserId({ actor }: GroupWrite): string {
+  if (!actor.userId) throw new Error(`actor personId (${actor.id}) must have a userId`);
+  return actor.userId;
+}
+
+export function assertNotPrivatePair({ group }: GroupWrite): void {
+  if (group.isPrivatePair)
+    throw new DomainError('invalid_request', `groupId (${group.id}) must not be a private pair`);
 }
 
 export function assertCreatorRights({ group, actor }: GroupWrite): void {

@@ -1,6 +1,6 @@
 import { DomainError } from '@tallygrove/core/errors';
 import { LIMITS } from '@tallygrove/core/limits';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database.ts';
 import { updateUser } from '../users/userQueries.ts';
@@ -50,7 +50,7 @@ export async function addMembership(
   });
 }
 
-/** Two users are friends while they share a group or a private pair. */
+/** Two users are friends while they share a non-deleted group or private pair. */
 export async function areFriends(
   db: Database,
   userId: string,
@@ -61,7 +61,14 @@ export async function areFriends(
     .select({ groupId: memberships.groupId })
     .from(memberships)
     .innerJoin(otherMemberships, eq(otherMemberships.groupId, memberships.groupId))
-    .where(and(eq(memberships.userId, userId), eq(otherMemberships.userId, otherUserId)))
+    .innerJoin(groups, eq(groups.id, memberships.groupId))
+    .where(
+      and(
+        eq(memberships.userId, userId),
+        eq(otherMemberships.userId, otherUserId),
+        isNull(groups.deletedAt),
+      ),
+    )
     .limit(1);
   return rows.length > 0;
 }

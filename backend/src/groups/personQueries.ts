@@ -13,7 +13,21 @@ export function getPerson(write: GroupWrite, personId: string): Person {
   return person;
 }
 
-export async function insertPerson(write: GroupWrite, person: Person): Promise<void> {
+export function getActivePerson(write: GroupWrite, personId: string): Person {
+  const person = getPerson(write, personId);
+  if (!isActivePerson(person))
+    throw new DomainError('not_found', `personId (${personId}) was removed from this group`);
+  return person;
+}
+
+export function getActivePlaceholder(write: GroupWrite, personId: string): Person {
+  const person = getActivePerson(write, personId);
+  if (person.userId)
+    throw new DomainError('person_already_claimed', `personId (${personId}) has an account`);
+  return person;
+}
+
+export function assertBelowMemberLimit(write: GroupWrite): void {
   const maxMemberCount = write.group.isPrivatePair ? 2 : LIMITS.groupMemberCount;
   if (write.people.filter(isActivePerson).length >= maxMemberCount) {
     throw new DomainError(
@@ -21,6 +35,10 @@ export async function insertPerson(write: GroupWrite, person: Person): Promise<v
       `this group must not exceed ${maxMemberCount} members`,
     );
   }
+}
+
+export async function insertPerson(write: GroupWrite, person: Person): Promise<void> {
+  assertBelowMemberLimit(write);
   await write.db.insert(people).values({ ...person, changeSequence: write.group.changeSequence });
   write.people = [...write.people, person];
 }

@@ -22,10 +22,13 @@ import {
   updateGroupSettings,
 } from './groupChanges.ts';
 import { lockGroup, lockGroupIncludingDeleted } from './lockGroup.ts';
+import { registerMemberRoutes } from './memberRoutes.ts';
 
 const GROUP_MUTATION_SCHEMA = { ...MUTATION_SCHEMA, params: idParamsSchema };
 
 export function registerGroupRoutes(app: App, dependencies: Dependencies): void {
+  registerMemberRoutes(app, dependencies);
+
   app.post(
     '/groups',
     {

@@ -89,3 +89,16 @@ export const memberships = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.groupId] }), index().on(table.groupId)],
 );
+
+/** Users who left a group by their own choice and have not come back. */
+export const departures = pgTable(
+  'departures',
+  {
+    groupId: groupReference(),
+    personId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.personId] }), index().on(table.userId)],
+);
