@@ -1,6 +1,5 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyCors from '@fastify/cors';
 import fastifySwagger from '@fastify/swagger';
 import { LIMITS } from '@tallygrove/core/limits';
 import fastify, { type FastifyBaseLogger } from 'fastify';
@@ -12,8 +11,13 @@ import {
 import type { Dependencies } from './dependencies.ts';
 import type { App } from './http/appTypes.ts';
 import { handleError } from './http/handleError.ts';
+import { registerSecurityPlugins } from './http/registerSecurityPlugins.ts';
 import { registerWebApp } from './http/registerWebApp.ts';
+import { registerOperationRoutes } from './operations/registerOperationRoutes.ts';
 import { registerApiRoutes } from './registerApiRoutes.ts';
+
+/** The time to receive a whole request, long enough for an upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 export async function buildApp(dependencies: Dependencies): Promise<App> {
   const { settings } = dependencies;
@@ -21,6 +25,8 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   const app = fastify({
     loggerInstance,
     bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: settings.trustedProxies ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -29,11 +35,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(handleError);
 
-  await app.register(fastifyCors, {
-    origin: settings.publicUrl,
-    credentials: true,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  });
+  await registerSecurityPlugins(app, settings);
   await app.register(fastifyCookie);
   await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(fastifySwagger, {
@@ -45,6 +47,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     transform: jsonSchemaTransform,
   });
 
+  registerOperationRoutes(app, dependencies);
   await app.register((api: App) => registerApiRoutes(api, dependencies));
   await registerWebApp(app, settings.webDirectory);
   return app;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_URL: databaseUrlSchema,
   PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
@@ -36,6 +37,10 @@ export function parseEnvironment<Schema extends z.ZodType>(
     ({ path, message }) => `  ${path.join('.')}: ${message}`,
   );
   throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {

@@ -16,6 +16,12 @@ export interface Settings {
   privacyUrl?: string;
   termsUrl?: string;
   fxFeedUrl?: string;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+  /** Per IP address and instance. Without it there is no such limit. */
+  authRequestsPerMinute?: number;
+  /** Without it there is no /metrics route. */
+  metricsToken?: string;
   /** The web build to serve. Without it the server is an API only. */
   webDirectory?: string;
 }

@@ -21,6 +21,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_member: 409,
   person_already_claimed: 409,
   purchase_in_use: 409,
+  /** Set by the app itself, on a write that a restore of the server's database lost. */
+  missing_after_restore: 410,
   invite_code_used: 410,
   invite_code_reset: 410,
   payload_too_large: 413,

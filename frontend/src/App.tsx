@@ -1,9 +1,11 @@
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashScreen } from './features/recovery/CrashScreen';
 import { AppNavigation } from './navigation/AppNavigation';
 import { logError } from './platform/logError';
 import type { Services } from './services';
@@ -24,9 +26,18 @@ export function App({ services }: { services: Services }): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PreferencesProvider keyValueStore={services.keyValueStore}>
-            <SessionProvider services={services}>
-              <AppNavigation />
-            </SessionProvider>
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => (
+                <CrashScreen
+                  keyValueStore={services.keyValueStore}
+                  onRestart={resetErrorBoundary}
+                />
+              )}
+            >
+              <SessionProvider services={services}>
+                <AppNavigation />
+              </SessionProvider>
+            </ErrorBoundary>
             <ToastHost />
             <ConfirmationHost />
           </PreferencesProvider>

@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/createApiClient';
 import { ApiError } from '../api/errors';
 import type { LocalReplica } from './createLocalReplica';
+import { offerLostWrites } from './offerLostWrites';
 import { pullChanges } from './pullChanges';
 import type { QueueEntry } from './queueEntry';
 import { rebaseSuccessors } from './rebaseSuccessors';
@@ -22,7 +23,11 @@ async function pushPendingEntries(api: ApiClient, replica: LocalReplica): Promis
 }
 
 async function pullIntoReplica(api: ApiClient, replica: LocalReplica): Promise<void> {
-  await replica.saveConfirmedState(await pullChanges(api, replica.store.getState().confirmed));
+  const cached = replica.store.getState().confirmed;
+  const pulled = await pullChanges(api, cached);
+  if (cached.epoch !== null && cached.epoch !== pulled.epoch)
+    await offerLostWrites(replica, pulled);
+  await replica.saveConfirmedState(pulled);
 }
 
 /** Sends the pending entries in order, then fetches changes. The caller holds the sync lock. */
