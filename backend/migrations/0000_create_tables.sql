@@ -179,6 +179,14 @@ CREATE TABLE "invite_codes" (
 	"status" text DEFAULT 'active' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"group_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"checkout_url" text NOT NULL,
+	"return_url" text NOT NULL,
+	CONSTRAINT "checkouts_group_id_payment_id_pk" PRIMARY KEY("group_id","payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "recurring_series" (
 	"group_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -237,6 +245,7 @@ ALTER TABLE "people" ADD CONSTRAINT "people_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "claims" ADD CONSTRAINT "claims_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_payment_fk" FOREIGN KEY ("group_id","payment_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_series" ADD CONSTRAINT "recurring_series_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_group_id_change_sequence_index" ON "activity_events" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
