@@ -187,6 +187,13 @@ CREATE TABLE "checkouts" (
 	CONSTRAINT "checkouts_group_id_payment_id_pk" PRIMARY KEY("group_id","payment_id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "recurring_series" (
 	"group_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -198,6 +205,13 @@ CREATE TABLE "recurring_series" (
 	"created_by" uuid NOT NULL,
 	"change_sequence" bigint NOT NULL,
 	CONSTRAINT "recurring_series_group_id_id_pk" PRIMARY KEY("group_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "support_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mutation_outcomes" (
@@ -246,7 +260,9 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_group_id_groups_id_fk" FOREIGN KEY (
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_payment_fk" FOREIGN KEY ("group_id","payment_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recurring_series" ADD CONSTRAINT "recurring_series_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_group_id_change_sequence_index" ON "activity_events" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "budgets_user_id_category_id_currency_index" ON "budgets" USING btree ("user_id","category_id","currency");--> statement-breakpoint
@@ -262,4 +278,7 @@ CREATE UNIQUE INDEX "people_user_id_group_id_index" ON "people" USING btree ("us
 CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invite_codes_group_id_index" ON "invite_codes" USING btree ("group_id");--> statement-breakpoint
-CREATE INDEX "recurring_series_next_due_date_index" ON "recurring_series" USING btree ("next_due_date");
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "recurring_series_next_due_date_index" ON "recurring_series" USING btree ("next_due_date");--> statement-breakpoint
+CREATE INDEX "support_requests_user_id_index" ON "support_requests" USING btree ("user_id");
