@@ -28,7 +28,7 @@ function PersonAmounts({ title, view, currency, rows }: PersonAmountsProps): Rea
     <Section title={title}>
       <CollapsibleRowGroup collapsedRowCount={COLLAPSED_PERSON_COUNT}>
         {[...myRows, ...otherRows].map(({ personId, amountMinor, subtitle }) => (
-          <Column key={personId} accessible>
+          <Column key={personId} accessible role="group">
             <ListRow
               leading={<PersonAvatar person={view.peopleById.get(personId)} size={32} />}
               title={getPersonLabel(view, personId)}

@@ -35,7 +35,7 @@ export function ExpenseActions({ view, expense }: GroupExpense): ReactNode {
       />
     );
   }
-  if (expense.paymentStatus === 'pending' && expense.payers[0]?.personId === view.me.id) {
+  if (expense.paymentStatus === 'pending' && expense.createdBy === view.me.id) {
     return (
       <Button
         icon={CreditCard}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryTile } from '../../components/CategoryTile';
 import { getExpenseSummary, getExpenseTitle } from '../../components/expenseText';
-import { getBalanceColor, MoneyText } from '../../components/MoneyText';
+import { getBalanceColor } from '../../components/MoneyText';
 import { getPersonName } from '../../components/personNames';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -14,9 +14,7 @@ import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-
-/** A longer amount does not fit on one line of a narrow phone in the `title` style. */
-const MAX_LARGE_AMOUNT_LENGTH = 14;
+import { LargeMoneyText } from './LargeMoneyText';
 
 function BalanceEffect({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
@@ -37,9 +35,6 @@ export function ExpenseSummaryCard({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { kind, currency, categoryId, paymentStatus, createdBy } = expense;
-  const amountMinor = Math.abs(expense.amountMinor);
-  const isLongAmount =
-    formatters.formatMoney(amountMinor, currency).length > MAX_LARGE_AMOUNT_LENGTH;
   const subject =
     kind === 'expense'
       ? t(`shared.categories.${categoryId}`)
@@ -60,10 +55,9 @@ export function ExpenseSummaryCard({ view, expense }: GroupExpense): ReactNode {
       </Row>
       <Column gap="xs">
         <Row wraps>
-          <MoneyText
-            variant={isLongAmount ? 'heading' : 'title'}
+          <LargeMoneyText
             color={affectsBalances(expense) ? 'text' : 'secondaryText'}
-            amountMinor={amountMinor}
+            amountMinor={Math.abs(expense.amountMinor)}
             currency={currency}
           />
           {expense.amountMinor < 0 && <Badge tone="positive" label={t('expenseDetail.refund')} />}

@@ -14,16 +14,19 @@ import type { Session } from '../../session/openSession';
 import { findExpense, type GroupExpense } from '../../store/selectors';
 import { showToast } from '../../ui/toast';
 
-/** Reads the expense when it is called, because an accepted deletion changes the version. */
-export async function restoreExpense({ engine }: Session, expenseId: string): Promise<void> {
+export function getCurrentExpense({ engine }: Session, expenseId: string): GroupExpense {
   const current = findExpense(engine.store.getState().groups, expenseId);
-  if (!current)
-    throw new DomainError('expense_not_found', `expenseId (${expenseId}) is not in the store`);
-  const { view, expense } = current;
+  if (current) return current;
+  throw new DomainError('expense_not_found', `expenseId (${expenseId}) is not in the store`);
+}
+
+/** Takes an id, because the version changes between a deletion and its Undo. */
+export async function restoreExpense(session: Session, expenseId: string): Promise<void> {
+  const { view, expense } = getCurrentExpense(session, expenseId);
   if (!expense.deletedAt) return;
 
   assertValidChange(expense, applyRestoration(expense, new Date().toISOString()), view.people);
-  await engine.enqueueMutation({
+  await session.engine.enqueueMutation({
     type: 'restoreExpense',
     id: expense.id,
     groupId: expense.groupId,

@@ -12,6 +12,7 @@ import type { GroupView } from '../../store/appStore';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
+import { SwipeableExpenseRow } from '../expenseDetail/SwipeableExpenseRow';
 import { BalancesCard } from './BalancesCard';
 import { EMPTY_FILTER, ExpenseFilters, matchesFilter } from './ExpenseFilters';
 import { GroupHero } from './GroupHero';
@@ -77,5 +78,12 @@ export function GroupExpenseList({ view }: { view: GroupView }): ReactNode {
     />
   );
 
-  return <ExpenseListScreen entries={entries} header={header} emptyState={emptyState} />;
+  return (
+    <ExpenseListScreen
+      entries={entries}
+      header={header}
+      emptyState={emptyState}
+      rowComponent={SwipeableExpenseRow}
+    />
+  );
 }

@@ -1,0 +1,68 @@
+import type { Expense } from '@tallygrove/core/api/expenseSchemas';
+import { LIMITS } from '@tallygrove/core/limits';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useServices, useSession } from '../../session/SessionContext';
+import { IconButton } from '../../ui/IconButton';
+import { TextField } from '../../ui/TextField';
+
+const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120 } });
+
+interface CommentInputProps {
+  expense: Expense;
+  onSent: () => void;
+}
+
+export function CommentInput({ expense, onSent }: CommentInputProps): ReactNode {
+  const { t } = useTranslation();
+  const { engine } = useSession();
+  const { generateId } = useServices();
+  const { formatNumber } = useFormatters();
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  const isTooLong = text.length > LIMITS.commentLength;
+  useDiscardGuard(text !== '');
+
+  const submission = useAsyncAction(async () => {
+    await engine.enqueueMutation({
+      type: 'createComment',
+      id: generateId(),
+      groupId: expense.groupId,
+      expenseId: expense.id,
+      text,
+    });
+    setDraft('');
+    onSent();
+  }, 'inline');
+
+  return (
+    <TextField
+      multiline
+      hidesLabel
+      label={t('expenseDetail.comments.input')}
+      placeholder={t('expenseDetail.comments.input')}
+      value={draft}
+      onChangeText={setDraft}
+      error={
+        isTooLong
+          ? t('expenseDetail.comments.tooLong', { limit: formatNumber(LIMITS.commentLength) })
+          : submission.errorMessage
+      }
+      style={styles.input}
+      trailing={
+        <IconButton
+          icon={SendHorizontal}
+          color="primary"
+          label={t('expenseDetail.comments.send')}
+          disabled={text === '' || isTooLong}
+          onPress={submission.run}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupThumbnail } from '../../components/GroupThumbnail';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { GroupExpense } from '../../store/selectors';
+import { IconCircle } from '../../ui/IconCircle';
+import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
+import { formatConversionRate } from './formatConversionRate';
+
+/** The rows that lead to the expense's group and to its currency conversion. */
+export function ExpenseLinks({ view: { group }, expense }: GroupExpense): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { id: expenseId, groupId, currency, convertedFrom } = expense;
+  const isConvertible = expense.kind !== 'payment' && !expense.deletedAt;
+  if (group.isPrivatePair && !isConvertible) return null;
+
+  const conversionText = convertedFrom
+    ? {
+        title: t('expenseDetail.conversion.from', {
+          amount: formatters.formatMoney(
+            Math.abs(convertedFrom.amountMinor),
+            convertedFrom.currency,
+          ),
+        }),
+        subtitle: formatConversionRate(convertedFrom, currency, formatters),
+      }
+    : { title: t('navigation.Conversion') };
+
+  return (
+    <RowGroup>
+      {!group.isPrivatePair && (
+        <ListRow
+          leading={<GroupThumbnail group={group} size={32} />}
+          title={group.name}
+          onPress={() => navigation.navigate('GroupDetail', { groupId }, { pop: true })}
+        />
+      )}
+      {isConvertible && (
+        <ListRow
+          {...conversionText}
+          leading={<IconCircle icon={Coins} size={32} />}
+          onPress={() => navigation.navigate('Conversion', { groupId, expenseId })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,91 @@
+import { dependsOn } from '@tallygrove/core/sync/mutationDependencies';
+import { isVersionedMutation } from '@tallygrove/core/sync/mutations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { MoneyText } from '../../components/MoneyText';
+import { getGroupTitle } from '../../components/personNames';
+import { SyncBadge } from '../../components/SyncBadge';
+import { getErrorCodeMessage } from '../../i18n/getErrorMessage';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { GroupView } from '../../store/appStore';
+import { useAppState, useExpense } from '../../store/hooks';
+import { isRefused, type QueueEntry } from '../../sync/queueEntry';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Row, SplitRow } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { ContentChanges } from '../expenseDetail/ContentChanges';
+import { DiscardButton } from './DiscardButton';
+import { listMutationContents } from './listMutationContents';
+import { findMutationGroup, getMutationTitle } from './mutationText';
+import { RefusedEntryActions } from './RefusedEntryActions';
+
+function findRefusedPrerequisite(entries: QueueEntry[], entry: QueueEntry): QueueEntry | undefined {
+  return entries.find(
+    (candidate) =>
+      candidate.position < entry.position &&
+      isRefused(candidate) &&
+      dependsOn(entry.mutation, candidate.mutation),
+  );
+}
+
+function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { mutation, status, error } = entry;
+  const groups = useAppState((state) => state.groups);
+  const prerequisite = useAppState(({ queue }) => findRefusedPrerequisite(queue.entries, entry));
+  const current = useExpense(isVersionedMutation(mutation) ? mutation.id : undefined);
+
+  // Sending the prerequisite again sends this entry too.
+  if (prerequisite) {
+    const title = getMutationTitle(groups, prerequisite.mutation);
+    return (
+      <>
+        <Notice message={t('unsentChanges.reasons.dependant', { title })} />
+        <DiscardButton entryId={entry.id} />
+      </>
+    );
+  }
+
+  const conflictReason = t(
+    `unsentChanges.reasons.${current?.expense.deletedAt ? 'deleted' : 'edited'}`,
+  );
+  const reason =
+    status === 'conflicted' ? conflictReason : getErrorCodeMessage(error?.code ?? 'internal_error');
+  return (
+    <>
+      <ErrorNotice message={reason} />
+      {mutation.type === 'updateExpense' && current && (
+        <ContentChanges view={current.view} previous={current.expense} next={mutation.content} />
+      )}
+      <RefusedEntryActions entry={entry} view={view} />
+    </>
+  );
+}
+
+export function QueueEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
+  const { formatDateTime } = useFormatters();
+  const groups = useAppState((state) => state.groups);
+  const { mutation, createdAt } = entry;
+  const view = findMutationGroup(groups, mutation);
+  const amounts = listMutationContents(mutation).map(({ content }, index) => (
+    <MoneyText key={index} amountMinor={content.amountMinor} currency={content.currency} />
+  ));
+
+  return (
+    <Card gap="sm">
+      <SplitRow trailing={amounts}>
+        <AppText variant="strong">{getMutationTitle(groups, mutation)}</AppText>
+      </SplitRow>
+      <Row wraps>
+        <AppText variant="caption" color="secondaryText">
+          {[view && getGroupTitle(view), formatDateTime(createdAt)].filter(Boolean).join(' · ')}
+        </AppText>
+        {entry.status === 'pending' && <SyncBadge syncState="local" />}
+      </Row>
+      {mutation.type === 'createComment' && <AppText selectable>{mutation.text}</AppText>}
+      {isRefused(entry) && <Refusal key={entry.id} entry={entry} view={view} />}
+    </Card>
+  );
+}
