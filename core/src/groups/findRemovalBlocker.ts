@@ -4,6 +4,7 @@ import {
   calculateBalances,
   getPersonBalances,
 } from '../balances/calculateBalances.ts';
+import { getNetMinor } from '../balances/personAmounts.ts';
 import { getParticipantIds } from '../expenses/expenseContent.ts';
 
 export type RemovalBlocker = 'balance_not_settled' | 'payment_pending' | 'recurring_bill_active';
@@ -19,7 +20,7 @@ export function findRemovalBlocker(
   personId: string,
 ): RemovalBlocker | null {
   const hasPendingPayment = expenses.some(
-    (expense) => expense.paymentStatus === 'pending' && getParticipantIds(expense).has(personId),
+    (expense) => expense.paymentStatus === 'pending' && getNetMinor(expense, personId) !== 0,
   );
   if (hasPendingPayment) return 'payment_pending';
 

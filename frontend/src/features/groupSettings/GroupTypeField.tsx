@@ -1,0 +1,61 @@
+import { GROUP_TYPES, type GroupType } from '@tallygrove/core/groups/groupTypes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GROUP_TYPE_ICONS } from '../../components/groupTypeIcons';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { RADII, SPACING } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Field } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Touchable } from '../../ui/Touchable';
+
+interface GroupTypeFieldProps {
+  value: GroupType;
+  onChange: (type: GroupType) => void;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: 64,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 10,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));
+
+export function GroupTypeField({ value, onChange }: GroupTypeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Field label={t('groupSettings.type')}>
+      <Row wraps align="stretch" role="radiogroup" aria-label={t('groupSettings.type')}>
+        {GROUP_TYPES.map((type) => {
+          const isSelected = type === value;
+          const color = isSelected ? 'onPrimary' : 'text';
+          return (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(type)}
+              style={[styles.tile, isSelected && styles.selected]}
+            >
+              <Icon icon={GROUP_TYPE_ICONS[type]} size={22} color={color} />
+              <AppText variant="chip" color={color}>
+                {t(`shared.groupTypes.${type}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
