@@ -31,6 +31,21 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pro_grants" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"effective_at" timestamp(3) with time zone NOT NULL,
+	"refresh_at" timestamp(3) with time zone,
+	CONSTRAINT "subscriptions_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
+);
+--> statement-breakpoint
 CREATE TABLE "budgets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -92,6 +107,15 @@ CREATE TABLE "expenses" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "expenses_group_id_id_pk" PRIMARY KEY("group_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "fx_rates" (
+	"base" text NOT NULL,
+	"quote" text NOT NULL,
+	"date" date NOT NULL,
+	"rate" numeric NOT NULL,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "fx_rates_base_quote_date_pk" PRIMARY KEY("base","quote","date")
 );
 --> statement-breakpoint
 CREATE TABLE "departures" (
@@ -246,6 +270,8 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pro_grants" ADD CONSTRAINT "pro_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "budgets" ADD CONSTRAINT "budgets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_expense_fk" FOREIGN KEY ("group_id","expense_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expense_revisions" ADD CONSTRAINT "expense_revisions_expense_fk" FOREIGN KEY ("group_id","expense_id") REFERENCES "public"."expenses"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +291,8 @@ ALTER TABLE "recurring_series" ADD CONSTRAINT "recurring_series_group_id_groups_
 ALTER TABLE "support_requests" ADD CONSTRAINT "support_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_group_id_change_sequence_index" ON "activity_events" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_refresh_at_index" ON "subscriptions" USING btree ("refresh_at") WHERE refresh_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "budgets_user_id_category_id_currency_index" ON "budgets" USING btree ("user_id","category_id","currency");--> statement-breakpoint
 CREATE INDEX "comments_group_id_change_sequence_index" ON "comments" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "comments_group_id_expense_id_index" ON "comments" USING btree ("group_id","expense_id");--> statement-breakpoint
@@ -272,6 +300,7 @@ CREATE UNIQUE INDEX "expenses_group_id_change_sequence_index" ON "expenses" USIN
 CREATE UNIQUE INDEX "expenses_group_id_series_id_occurrence_index_index" ON "expenses" USING btree ("group_id","series_id","occurrence_index") WHERE occurrence_index is not null;--> statement-breakpoint
 CREATE INDEX "expenses_deleted_at_index" ON "expenses" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "expenses_created_at_index" ON "expenses" USING btree ("created_at") WHERE payment_status = 'pending';--> statement-breakpoint
+CREATE INDEX "fx_rates_quote_date_index" ON "fx_rates" USING btree ("quote","date");--> statement-breakpoint
 CREATE INDEX "departures_user_id_index" ON "departures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_index" ON "memberships" USING btree ("group_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_user_id_group_id_index" ON "people" USING btree ("user_id","group_id");--> statement-breakpoint
