@@ -5,9 +5,15 @@ import { parseFakeReceipt } from './fakeReceipt.ts';
 /** Accepts the receipts of the app's fake store. */
 export const fakePurchaseVerifier: PurchaseVerifier = {
   async verify({ receipt }) {
-    const { userId, expiresAt } = parseFakeReceipt(receipt);
-    if (!userId || !expiresAt)
-      throw new DomainError('purchase_invalid', 'receipt is not a fake receipt');
-    return { subscriptionId: `fake-${userId}`, expiresAt };
+    const purchase = parseFakeReceipt(receipt);
+    if (!purchase) throw new DomainError('purchase_invalid', 'receipt is not a fake receipt');
+    const { userId, expiresAt } = purchase;
+    return {
+      subscriptionId: `fake-${userId}`,
+      purchaserUserId: userId,
+      expiresAt,
+      effectiveAt: expiresAt,
+      refreshAt: null,
+    };
   },
 };

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useIsPro } from '../../store/hooks';
-import { PaywallScreen } from './PaywallScreen';
+import { Paywall } from './Paywall';
 
+/** Shows the paywall in place of a Pro screen until the user has Pro. */
 export function ProGate({ children }: PropsWithChildren): ReactNode {
-  return useIsPro() ? children : <PaywallScreen />;
+  return useIsPro() ? children : <Paywall />;
 }
