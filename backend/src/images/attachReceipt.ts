@@ -1,8 +1,8 @@
-import path from 'node:path';
 import type { Expense } from '@tallygrove/core/api/expenseSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { eq } from 'drizzle-orm';
 import type { GroupWrite } from '../groups/lockGroup.ts';
+import { toImageId } from './imageUrls.ts';
 import { images } from './tables.ts';
 
 /** Links the expense's receipt to it. Accepts the actor's unattached upload or an earlier receipt of this expense. */
@@ -11,7 +11,7 @@ export async function attachReceipt(
   { id: expenseId, groupId, receiptUrl }: Expense,
 ): Promise<void> {
   if (!receiptUrl) return;
-  const imageId = path.posix.basename(receiptUrl);
+  const imageId = toImageId(receiptUrl);
   const [image] = await db.select().from(images).where(eq(images.id, imageId)).for('update');
   if (image?.groupId === groupId && image.expenseId === expenseId) return;
   if (image?.purpose !== 'receipt' || image.ownerId !== actor.userId || image.expenseId !== null) {

@@ -17,3 +17,5 @@ export const images = pgTable(
   },
   (table) => [index().on(table.ownerId)],
 );
+
+export type ImageRow = typeof images.$inferSelect;
