@@ -7,9 +7,15 @@ export interface CheckoutRequest {
   paymentId: string;
   amountMinor: number;
   currency: string;
+  payerUserId: string;
   payerName: string;
+  /** Null for a placeholder. */
+  recipientUserId: string | null;
   recipientName: string;
+  recipientPaymentDetails: string;
   returnUrl: string;
+  /** The provider should accept no money after this time. */
+  expiresAt: string;
 }
 
 export interface PaymentProvider {
