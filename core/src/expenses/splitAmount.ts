@@ -6,10 +6,10 @@ import { negateAmount } from '../money/negateAmount.ts';
 import { sumBy } from '../money/sumBy.ts';
 import type { SplitMode } from './expenseEnums.ts';
 
-const TOTAL_PERCENT_HUNDREDTHS = 10_000;
+export const TOTAL_PERCENT_HUNDREDTHS = 10_000;
 
 /** Percent and share values have at most two decimals and are summed as integer hundredths. */
-function toHundredths(value: number): number {
+export function toHundredths(value: number): number {
   const hundredths = Math.round(value * 100);
   if (value >= 0 && value <= LIMITS.shareValue && hundredths / 100 === value) return hundredths;
   throw new DomainError(

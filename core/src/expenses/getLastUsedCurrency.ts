@@ -1,0 +1,9 @@
+import type { GroupData } from '../api/syncSchemas.ts';
+import { ACTIVE_CURRENCIES } from '../money/currencies.ts';
+
+/** Returns the currency that the latest expense or IOU was entered in, or the group's default. */
+export function getLastUsedCurrency({ group, expenses }: GroupData): string {
+  const latest = expenses.findLast(({ kind, deletedAt }) => kind !== 'payment' && !deletedAt);
+  const currency = latest?.convertedFrom?.currency ?? latest?.currency;
+  return currency && ACTIVE_CURRENCIES.includes(currency) ? currency : group.defaultCurrency;
+}
