@@ -1,3 +1,4 @@
+import { compareStrings } from '@tallygrove/core/compareStrings';
 import { findSuccessor } from '@tallygrove/core/groups/findSuccessor';
 import { convertToPlaceholder } from '@tallygrove/core/groups/placeholders';
 import { eq } from 'drizzle-orm';
@@ -24,8 +25,8 @@ async function lockCurrentAndFormerGroups(write: Write, userId: string): Promise
         .select({ groupId: departures.groupId, personId: departures.personId })
         .from(departures)
         .where(eq(departures.userId, userId)),
-    )
-    .orderBy(people.groupId);
+    );
+  rows.sort((left, right) => compareStrings(left.groupId, right.groupId));
   const groupWrites: GroupWrite[] = [];
   for (const { groupId, personId } of rows)
     groupWrites.push(await lockGroupAsPerson(write, groupId, personId));

@@ -72,17 +72,15 @@ async function findOrCreateInvitation(
   if (existing) return existing.id;
 
   const id = uuidv7();
-  await db
-    .insert(invitations)
-    .values({
-      groupId: group.id,
-      id,
-      personId,
-      email,
-      inviterId: actor.id,
-      inviterName: actor.name,
-      createdAt: now,
-    });
+  await db.insert(invitations).values({
+    groupId: group.id,
+    id,
+    personId,
+    email,
+    inviterId: actor.id,
+    inviterName: actor.name,
+    createdAt: now,
+  });
   return id;
 }
 
