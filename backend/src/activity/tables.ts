@@ -21,3 +21,5 @@ export const activityEvents = pgTable(
     index().on(table.groupId, table.changeSequence),
   ],
 );
+
+export type ActivityEventRow = typeof activityEvents.$inferSelect;

@@ -8,6 +8,7 @@ import { runWrite } from '../sync/runWrite.ts';
 import type { UserRow } from '../users/tables.ts';
 import { findUserByEmail, getUserRow, updateUser } from '../users/userQueries.ts';
 import { type AttemptLimit, consumeAttempt, refundAttempt } from './attemptLimits.ts';
+import { disconnectSessions } from './disconnectSessions.ts';
 import { revokeOtherSessions, type Session } from './sessions.ts';
 import { consumeSignInCode } from './signInCodes.ts';
 
@@ -48,8 +49,9 @@ export async function setPassword(
   else throw new DomainError('reauthentication_required', 'code or currentPassword is required');
 
   const passwordHash = await hash(request.newPassword);
-  await runWrite(dependencies, async (write) => {
+  const revokedSessions = await runWrite(dependencies, async (write) => {
     await updateUser(write, session.userId, { passwordHash });
-    await revokeOtherSessions(write.db, session);
+    return revokeOtherSessions(write.db, session);
   });
+  await disconnectSessions(dependencies, revokedSessions);
 }

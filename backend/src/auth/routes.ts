@@ -13,6 +13,7 @@ import { EMPTY_RESPONSE } from '../http/routeSchemas.ts';
 import type { UserRow } from '../users/tables.ts';
 import { findOrCreateUser, toUser } from '../users/userQueries.ts';
 import { SESSION_COOKIE_NAME } from './authenticateRequest.ts';
+import { disconnectSessions } from './disconnectSessions.ts';
 import { setPassword, verifyPassword } from './passwords.ts';
 import {
   createSession,
@@ -23,7 +24,7 @@ import {
 import { consumeSignInCode, sendSignInCode } from './signInCodes.ts';
 
 export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
-  const { db, settings, changeHub } = dependencies;
+  const { db, settings } = dependencies;
 
   async function signIn(
     reply: FastifyReply,
@@ -108,7 +109,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     { schema: { summary: 'Revoke this session', response: EMPTY_RESPONSE } },
     async ({ session }, reply) => {
       await revokeSession(db, session);
-      changeHub.publish([session.userId]);
+      await disconnectSessions(dependencies, [session]);
       reply.clearCookie(SESSION_COOKIE_NAME);
       return {};
     },
@@ -118,8 +119,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     '/auth/sign-out-others',
     { schema: { summary: 'Revoke all other sessions', response: EMPTY_RESPONSE } },
     async ({ session }) => {
-      await revokeOtherSessions(db, session);
-      changeHub.publish([session.userId]);
+      await disconnectSessions(dependencies, await revokeOtherSessions(db, session));
       return {};
     },
   );

@@ -12,6 +12,7 @@ export interface Session {
 
 export const SESSION_LIFETIME_SECONDS = 365 * 24 * 60 * 60;
 const TOKEN_BYTE_COUNT = 32;
+const SESSION_COLUMNS = { id: sessions.id, userId: sessions.userId };
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
@@ -29,7 +30,7 @@ export async function createSession(db: Database, userId: string): Promise<strin
 
 export async function findSession(db: Database, token: string): Promise<Session | undefined> {
   const [session] = await db
-    .select({ id: sessions.id, userId: sessions.userId })
+    .select(SESSION_COLUMNS)
     .from(sessions)
     .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, sql`now()`)));
   return session;
@@ -44,6 +45,15 @@ export async function revokeSession(db: Database, { id }: Session): Promise<void
   await db.delete(sessions).where(eq(sessions.id, id));
 }
 
-export async function revokeOtherSessions(db: Database, { id, userId }: Session): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, id)));
+/** Returns the revoked sessions. */
+export function revokeOtherSessions(db: Database, { id, userId }: Session): Promise<Session[]> {
+  return db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, id)))
+    .returning(SESSION_COLUMNS);
+}
+
+/** Returns the revoked sessions. */
+export function revokeAllSessions(db: Database, userId: string): Promise<Session[]> {
+  return db.delete(sessions).where(eq(sessions.userId, userId)).returning(SESSION_COLUMNS);
 }

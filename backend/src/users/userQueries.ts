@@ -36,7 +36,7 @@ export async function findOrCreateUser(db: Database, email: string): Promise<Use
 
 /** Locks and updates the user's row, and makes their devices fetch the account data again. */
 export async function updateUser(
-  write: Write,
+  write: Pick<Write, 'db' | 'changedUserIds'>,
   userId: string,
   changes: PgUpdateSetSource<typeof users> = {},
 ): Promise<UserRow> {
