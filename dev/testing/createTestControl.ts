@@ -1,5 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import { createSession } from '@tallygrove/backend/auth/sessions';
+import { saveFxRates } from '@tallygrove/backend/fx/saveFxRates';
 import { lockGroup } from '@tallygrove/backend/groups/lockGroup';
 import { addMembership } from '@tallygrove/backend/groups/memberships';
 import { insertPerson } from '@tallygrove/backend/groups/personQueries';
@@ -42,6 +43,7 @@ export function createTestControl({
         await addMembership(groupWrite, userId, person.id);
         return person.id;
       }),
+    saveFxRates: (days) => saveFxRates(db, days),
     listMail: async (email) => mailer.messages.filter(({ to }) => to === email),
     listPushEvents: async (userId) =>
       pushSender.messages.filter((message) => message.userId === userId).map(({ event }) => event),

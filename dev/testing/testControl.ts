@@ -1,3 +1,4 @@
+import type { DailyRates } from '@tallygrove/backend/fx/dailyRates';
 import type { MailMessage } from '@tallygrove/backend/mail/mailer';
 import type { DeviceToken, PushEvent } from '@tallygrove/backend/push/pushSender';
 import type { User } from '@tallygrove/core/api/userSchemas';
@@ -16,10 +17,13 @@ export interface TestControl {
   ): Promise<{ apiUrl: string; user: User; token: string }>;
   /** Makes a user a member without an invitation, and returns their person id. */
   addMember(groupId: string, inviterUserId: string, userId: string): Promise<string>;
+  saveFxRates(days: DailyRates[]): Promise<number>;
   listMail(email: string): Promise<MailMessage[]>;
   listPushEvents(userId: string): Promise<PushEvent[]>;
   listDeviceTokens(userId: string): Promise<DeviceToken[]>;
 }
+
+export type AccountControl = Pick<TestControl, 'createAccount' | 'addMember'>;
 
 export async function readSignInCode(control: TestControl, email: string): Promise<string> {
   const code = (await control.listMail(email))

@@ -8,10 +8,11 @@ import {
 } from '@tallygrove/core/sync/applySyncPage';
 import type { Mutation } from '@tallygrove/core/sync/mutations';
 import { toHttpRequest } from '@tallygrove/core/sync/toHttpRequest';
-import { createTestContent, type TestContentOptions } from '@tallygrove/core/testing/factories';
+import type { TestContentOptions } from '@tallygrove/core/testing/factories';
 import { type AxiosInstance, type AxiosResponse, create as createAxios } from 'axios';
 import { uuidv7 } from 'uuidv7';
-import type { TestAccountOptions, TestControl } from './testControl.ts';
+import type { AccountControl, TestAccountOptions } from './testControl.ts';
+import { buildCreation } from './testMutations.ts';
 
 export interface TestGroup {
   groupId: string;
@@ -55,7 +56,7 @@ function getSuccessData<Data>({ status, data, config }: AxiosResponse<Data>): Da
 }
 
 export async function createTestUser(
-  control: TestControl,
+  control: AccountControl,
   options: TestAccountOptions = {},
 ): Promise<TestUser> {
   const { apiUrl, user, token } = await control.createAccount(options);
@@ -106,17 +107,12 @@ export async function createTestUser(
   }
 
   async function addExpense(
-    { groupId, personIds }: TestGroup,
+    group: TestGroup,
     contentOptions?: TestContentOptions,
   ): Promise<string> {
-    const id = uuidv7();
-    const content = createTestContent({
-      paidBy: personIds[0],
-      splitBetween: personIds,
-      ...contentOptions,
-    });
-    await mutate({ type: 'createExpense', id, groupId, content, timeZone: 'UTC' });
-    return id;
+    const creation = buildCreation(group, contentOptions);
+    await mutate(creation);
+    return creation.id;
   }
 
   async function fetchState(state = createEmptyState(user)): Promise<ConfirmedState> {

@@ -12,6 +12,7 @@ function createRemoteMethod(method: keyof TestControl) {
 export const control: TestControl = {
   createAccount: createRemoteMethod('createAccount'),
   addMember: createRemoteMethod('addMember'),
+  saveFxRates: createRemoteMethod('saveFxRates'),
   listMail: createRemoteMethod('listMail'),
   listPushEvents: createRemoteMethod('listPushEvents'),
   listDeviceTokens: createRemoteMethod('listDeviceTokens'),
