@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+
+/** A Standard Webhooks signing secret. */
+export const webhookSecretSchema = z
+  .string()
+  .regex(
+    /^whsec_([A-Za-z0-9+/]{4}){8,}([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/,
+    'must be whsec_ followed by at least 24 bytes in base64',
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
@@ -15,6 +23,11 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   PRIVACY_URL: httpUrlSchema.optional(),
   TERMS_URL: httpUrlSchema.optional(),
+  FX_FEED_URL: httpUrlSchema.optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+  AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  METRICS_TOKEN: z.string().min(16).optional(),
+  SCAN_CONCURRENCY: z.coerce.number().int().positive().default(1),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

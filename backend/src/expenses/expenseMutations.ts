@@ -19,6 +19,7 @@ import {
 } from '@tallygrove/core/expenses/expenseTransitions';
 import { recordActivity } from '../activity/recordActivity.ts';
 import { type GroupWrite, lockGroup } from '../groups/lockGroup.ts';
+import { attachReceipt } from '../images/attachReceipt.ts';
 import {
   applyEditToSeries,
   resumeSeriesStoppedBy,
@@ -84,6 +85,8 @@ export async function updateExpense(
     await write.db
       .insert(expenseRevisions)
       .values({ ...buildRevisionRow(write, edited, 'edited'), isApplied: false });
+    // History can apply this edit later, so its receipt must not be deleted as an unattached upload.
+    if (edited.receiptUrl !== previous.receiptUrl) await attachReceipt(write, edited);
     return conflict;
   }
 

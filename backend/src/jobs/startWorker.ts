@@ -1,7 +1,7 @@
 import {
   Logger as WorkerLogger,
   run,
-  type Runner,
+  type RunnerOptions,
   type Task,
   type TaskList,
 } from 'graphile-worker';
@@ -15,7 +15,7 @@ import { purgeExpiredData } from '../purge/purgeExpiredData.ts';
 import { sendActivityPush } from '../push/sendActivityPush.ts';
 import { createDueCopies } from '../recurring/createDueCopies.ts';
 
-const WORKER_CONCURRENCY = 4;
+const RUNNER_CONCURRENCY = 3;
 
 /** Times are UTC. */
 const CRONTAB = `
@@ -38,12 +38,8 @@ function createTask<Name extends string>(runJob: Task<Name>): Task<Name> {
   };
 }
 
-function createTaskList(dependencies: Dependencies): TaskList {
+function createScheduledTasks(dependencies: Dependencies): TaskList {
   return {
-    sendMail: createTask<'sendMail'>((message) => dependencies.mailer.send(message)),
-    sendActivityPush: createTask<'sendActivityPush'>((payload) =>
-      sendActivityPush(dependencies, payload),
-    ),
     createDueCopies: createTask(() => createDueCopies(dependencies, new Date())),
     expirePendingPayments: createTask(() => expirePendingPayments(dependencies, new Date())),
     refreshSubscriptions: createTask(() => refreshSubscriptions(dependencies, new Date())),
@@ -53,16 +49,30 @@ function createTaskList(dependencies: Dependencies): TaskList {
   };
 }
 
-export function startWorker(dependencies: Dependencies): Promise<Runner> {
-  const { pool, logger } = dependencies;
-  return run({
+/** Mail and push each have their own runner, so an outage of either delays no other job. */
+export async function startWorker(
+  dependencies: Dependencies,
+): Promise<{ stop(): Promise<unknown> }> {
+  const { pool, logger, mailer } = dependencies;
+  const options: RunnerOptions = {
     pgPool: pool,
-    concurrency: WORKER_CONCURRENCY,
-    taskList: createTaskList(dependencies),
-    crontab: CRONTAB,
+    concurrency: RUNNER_CONCURRENCY,
     noHandleSignals: true,
     logger: new WorkerLogger(
       () => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message),
     ),
-  });
+  };
+  const mailTasks = { sendMail: createTask<'sendMail'>((message) => mailer.send(message)) };
+  const pushTasks = {
+    sendActivityPush: createTask<'sendActivityPush'>((payload) =>
+      sendActivityPush(dependencies, payload),
+    ),
+  };
+
+  const runners = await Promise.all([
+    run({ ...options, taskList: createScheduledTasks(dependencies), crontab: CRONTAB }),
+    run({ ...options, taskList: mailTasks, parsedCronItems: [] }),
+    run({ ...options, taskList: pushTasks, parsedCronItems: [] }),
+  ]);
+  return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };
 }

@@ -4,8 +4,8 @@ import type {
   UpdateExpenseRequest,
 } from '@tallygrove/core/api/expenseSchemas';
 import { DomainError } from '@tallygrove/core/errors';
-import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import { LIMITS } from '@tallygrove/core/limits';
+import { assertValidTemplate } from '@tallygrove/core/recurrence/assertValidTemplate';
 import { countDueCopies } from '@tallygrove/core/recurrence/countDueCopies';
 import { getNextDueDate } from '@tallygrove/core/recurrence/getNextDueDate';
 import { and, eq, isNotNull } from 'drizzle-orm';
@@ -18,14 +18,7 @@ import { recurringSeries, type SeriesRow } from './tables.ts';
 
 /** A receipt and a conversion belong to one bill, so copies have neither. */
 function buildTemplate({ people }: GroupWrite, content: ExpenseContent): ExpenseContent {
-  const participantIds = getParticipantIds(content);
-  const personId = people.find(({ id, removedAt }) => removedAt && participantIds.has(id))?.id;
-  if (personId)
-    throw new DomainError(
-      'person_removed',
-      `a recurring bill must not include removed personId (${personId})`,
-      { personId },
-    );
+  assertValidTemplate(content, people);
   return { ...content, receiptUrl: null, items: [], convertedFrom: null };
 }
 

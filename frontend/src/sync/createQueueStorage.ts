@@ -54,6 +54,9 @@ export function createQueueStorage(keyValueStore: KeyValueStore, userId: string)
       keyValueStore
         .writeMany([[keyPrefix + entry.id, JSON.stringify(entry)]])
         .catch(throwStorageError),
-    remove: (entryIds) => keyValueStore.removeMany(entryIds.map((entryId) => keyPrefix + entryId)),
+    remove: (entryIds) =>
+      keyValueStore
+        .removeMany(entryIds.map((entryId) => keyPrefix + entryId))
+        .catch(throwStorageError),
   };
 }

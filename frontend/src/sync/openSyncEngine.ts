@@ -8,6 +8,7 @@ import type { AppStore, SyncStatus } from '../store/appStore';
 import { createLocalReplica } from './createLocalReplica';
 import { listWithDependants } from './listWithDependants';
 import { getNextPosition, QUEUE_FORMAT_VERSION, type QueueEntry } from './queueEntry';
+import { rebaseMutation } from './rebaseMutation';
 import { runSyncCycle } from './runSyncCycle';
 import { StorageError } from './StorageError';
 
@@ -75,9 +76,13 @@ export async function openSyncEngine(
   return {
     store: replica.store,
     enqueueMutation: (mutation) =>
-      replica.updateQueue((queue, entries) =>
-        queue.write(buildPendingEntry(generateId(), getNextPosition(entries), mutation)),
-      ),
+      replica.updateQueue((queue, entries) => {
+        // The screen can have built `mutation` just before an earlier write's answer was stored.
+        const rebasedMutation = entries.reduce(rebaseMutation, mutation);
+        return queue.write(
+          buildPendingEntry(generateId(), getNextPosition(entries), rebasedMutation),
+        );
+      }),
     retryEntry: (entryId, correctedMutation) =>
       replica.updateQueue(async (queue, entries) => {
         for (const [index, { id, mutation }] of listWithDependants(entries, entryId).entries()) {

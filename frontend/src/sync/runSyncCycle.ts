@@ -4,7 +4,7 @@ import type { LocalReplica } from './createLocalReplica';
 import { offerLostWrites } from './offerLostWrites';
 import { pullChanges } from './pullChanges';
 import type { QueueEntry } from './queueEntry';
-import { rebaseSuccessors } from './rebaseSuccessors';
+import { rebaseSuccessors } from './rebaseMutation';
 import { sendEntry } from './sendEntry';
 
 function findPendingEntry({ store }: LocalReplica): QueueEntry | undefined {
