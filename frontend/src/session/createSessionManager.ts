@@ -1,5 +1,6 @@
 import type { SignInResponse } from '@tallygrove/core/api/authSchemas';
 import type { User } from '@tallygrove/core/api/userSchemas';
+import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { hasErrorCode } from '../api/errors';
@@ -105,6 +106,7 @@ export function createSessionManager(services: Services): SessionManager {
         await keyValueStore.listKeys(getAccountKeyPrefix(session.userId)),
       );
       await keyValueStore.writeMany([[PENDING_REVOCATION_KEY, 'true']]);
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(logError);
       await revokeSignedOutSession().catch(logError);
     },
     requestSignIn: closeSessionInAllTabs,

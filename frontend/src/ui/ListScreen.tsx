@@ -38,6 +38,7 @@ export function ListScreen<Item>({
     <View style={[styles.page, frame === 'tab' && { paddingTop: insets.top }]}>
       <FlashList
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         // A row added at the top must appear, not push the list down to keep the old position.
         maintainVisibleContentPosition={{ disabled: true }}
         {...listProps}

@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING, type SpacingName } from '../theme/tokens';
@@ -16,6 +20,7 @@ interface ScreenProps {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -37,6 +42,7 @@ export function Screen({
   gap = 'lg',
   footer,
   refreshControl,
+  scrollRef,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -48,6 +54,7 @@ export function Screen({
   return (
     <View style={[styles.page, frame !== 'stack' && { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + SPACING.lg}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -47,6 +47,10 @@ export function Row({
   );
 }
 
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
+}
+
 /** Puts `trailing` at the right of `children`, or below them when the system text size is large. */
 export function SplitRow({
   children,
@@ -55,7 +59,7 @@ export function SplitRow({
   children: ReactNode;
   trailing: ReactNode;
 }): ReactNode {
-  if (useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE) {
+  if (useIsLargeText()) {
     return (
       <Column gap="xs" align="flex-start">
         <Column style={{ alignSelf: 'stretch' }}>{children}</Column>

@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { ListGap, ListScreen } from '../../ui/ListScreen';
 import { PageTitle } from '../../ui/PageTitle';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { GroupCard } from './GroupCard';
 import { OverallBalanceCard } from './OverallBalanceCard';
 
@@ -57,6 +58,7 @@ export function GroupsScreen(): ReactNode {
           onPress={() => navigation.navigate('Join')}
         />
       </Row>
+      <NotificationPrompt />
     </Column>
   );
 

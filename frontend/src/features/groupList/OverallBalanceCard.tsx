@@ -9,7 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 
-function BalanceColumn({
+export function BalanceColumn({
   label,
   amounts,
   isLarge,
