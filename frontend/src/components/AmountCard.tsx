@@ -1,7 +1,8 @@
+import { appendOperator } from '@tallygrove/core/money/amountOperators';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { formatAmountInput } from '../i18n/amountInput';
 import { FONT_FAMILIES } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -10,18 +11,20 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { FieldError, useFieldStyles } from '../ui/Field';
 import { Row } from '../ui/layout';
-import type { BaseInputProps } from '../ui/TextInputContext';
 import { useSheetState } from '../ui/useSheetState';
+import { AmountOperatorRow } from './AmountOperatorRow';
 import { CurrencySheet } from './CurrencySheet';
 
 const MAX_FONT_SIZE = 44;
-const MIN_FONT_SIZE = 20;
-/** Longer text shrinks in proportion, so that the whole amount stays visible. */
-const FULL_SIZE_CHARACTER_COUNT = 7;
+const MIN_FONT_SIZE = 16;
+/** The width of a tabular digit as a fraction of the font size. */
+const DIGIT_WIDTH_FRACTION = 0.62;
 
-interface AmountCardProps extends Omit<BaseInputProps, 'onFocus' | 'onBlur'> {
+interface AmountCardProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<Pick<TextInput, 'focus'>>;
   label: string;
   value: string;
+  onChangeText: (text: string) => void;
   currency: string;
   onChangeCurrency: (currency: string) => void;
   error?: string;
@@ -31,8 +34,15 @@ const styles = StyleSheet.create({
   input: { flex: 1, minHeight: 60, fontFamily: FONT_FAMILIES.title, fontVariant: ['tabular-nums'] },
 });
 
-/** The large amount input with its currency button. Children appear below the input. */
+/** Long text shrinks, so that the whole amount stays visible. */
+function getFontSize(text: string, inputWidth: number): number {
+  const fittingSize = Math.floor(inputWidth / (Math.max(1, text.length) * DIGIT_WIDTH_FRACTION));
+  return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingSize));
+}
+
+/** The large amount input with its currency button and operators. Children appear below them. */
 export function AmountCard({
+  ref,
   label,
   currency,
   onChangeCurrency,
@@ -40,11 +50,19 @@ export function AmountCard({
   children,
   ...inputProps
 }: AmountCardProps): ReactNode {
+  const { value, onChangeText } = inputProps;
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const currencySheet = useSheetState();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const sizeFraction = Math.min(1, FULL_SIZE_CHARACTER_COUNT / inputProps.value.length);
+  const [inputWidth, setInputWidth] = useState(Infinity);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  function typeOperator(symbol: string): void {
+    onChangeText(appendOperator(value, symbol));
+    inputRef.current?.focus();
+  }
 
   return (
     <Card style={[isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
@@ -53,17 +71,17 @@ export function AmountCard({
       </AppText>
       <Row>
         <BareInput
+          ref={inputRef}
           aria-label={label}
           inputMode="decimal"
+          autoComplete="off"
           placeholder={formatAmountInput(0, currency)}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[
-            styles.input,
-            { fontSize: Math.max(MIN_FONT_SIZE, MAX_FONT_SIZE * sizeFraction) },
-          ]}
+          onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
+          style={[styles.input, { fontSize: getFontSize(value, inputWidth) }]}
         />
         <Chip
           label={currency}
@@ -73,6 +91,7 @@ export function AmountCard({
         />
       </Row>
       <FieldError message={error} />
+      <AmountOperatorRow text={value} currency={currency} onPressOperator={typeOperator} />
       {children}
       <CurrencySheet
         isOpen={currencySheet.isOpen}

@@ -1,22 +1,26 @@
 import { ACTIVE_CURRENCIES, getCurrencySymbol } from '@tallygrove/core/money/currencies';
 import { getCurrencyName } from '../i18n/getCurrencyName';
+import { normalizeSearchText } from './normalizeSearchText';
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toUpperCase()
-    .trim();
-}
+/** Among the many dollars, pounds and francs, these are the most likely to be meant. */
+const MAJOR_CURRENCIES = ['USD', 'EUR', 'JPY', 'GBP', 'CNY', 'CHF', 'CAD', 'AUD', 'INR'];
+const RANKED_CURRENCIES = [...new Set([...MAJOR_CURRENCIES, ...ACTIVE_CURRENCIES])];
 
-/** Matches the code, name and symbol, ignoring case and accents. Matches by code come first. */
+/** Returns the matches by code, then by symbol, then by name, ignoring case and accents. */
 export function searchCurrencies(query: string): string[] {
-  const normalizedQuery = normalizeText(query);
-  const codeMatches = ACTIVE_CURRENCIES.filter((currency) => currency.startsWith(normalizedQuery));
-  const otherMatches = ACTIVE_CURRENCIES.filter((currency) =>
-    normalizeText(`${getCurrencyName(currency)} ${getCurrencySymbol(currency)}`).includes(
+  const normalizedQuery = normalizeSearchText(query);
+  if (normalizedQuery === '') return [...ACTIVE_CURRENCIES];
+
+  const codeMatches = RANKED_CURRENCIES.filter((currency) =>
+    currency.startsWith(normalizedQuery.toUpperCase()),
+  );
+  const symbolMatches = RANKED_CURRENCIES.filter(
+    (currency) => normalizeSearchText(getCurrencySymbol(currency)) === normalizedQuery,
+  );
+  const partialMatches = RANKED_CURRENCIES.filter((currency) =>
+    normalizeSearchText(`${getCurrencyName(currency)} ${getCurrencySymbol(currency)}`).includes(
       normalizedQuery,
     ),
   );
-  return [...new Set([...codeMatches, ...otherMatches])];
+  return [...new Set([...codeMatches, ...symbolMatches, ...partialMatches])];
 }

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@tallygrove/core/limits';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../ui/FormTextField';
+import { Column } from '../../ui/layout';
+import { OptionSheet } from '../../ui/OptionSheet';
+import { Screen } from '../../ui/Screen';
+import { useSheetState } from '../../ui/useSheetState';
+import { AmountField } from './AmountField';
+import { DetailChips } from './DetailChips';
+import { EntryFooter } from './EntryFooter';
+import { EntryHeader } from './EntryHeader';
+import { EntryReceiptField } from './EntryReceiptField';
+import { IouFields } from './IouFields';
+import { PayerSection } from './PayerSection';
+import type { EntrySource } from './resolveEntrySource';
+import { SplitSection } from './SplitSection';
+import { TargetSheet } from './TargetSheet';
+import { useEntryForm } from './useEntryForm';
+import { useSaveEntry } from './useSaveEntry';
+import { validateText } from './validateText';
+
+const ADD_TITLE_KEYS = { expense: 'navigation.ExpenseForm', iou: 'navigation.IouForm' } as const;
+const SERIES_SCOPES = ['single', 'future'] as const;
+
+/** Adds, edits, duplicates or corrects an expense or an IOU. */
+export function EntryForm({ source }: { source: EntrySource }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const entry = useEntryForm(source);
+  const { form, kind } = entry;
+  const view = entry.target?.view;
+  const targetSheet = useSheetState();
+  const scopeSheet = useSheetState();
+  const [isUploading, setIsUploading] = useState(false);
+  const save = useSaveEntry(entry, {
+    onMissingTarget: targetSheet.open,
+    onMissingSeriesScope: scopeSheet.open,
+  });
+
+  const title = t(source.edited ? `expenseForm.editTitles.${kind}` : ADD_TITLE_KEYS[kind]);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  function validateDescription(description: string): string | undefined {
+    if (kind === 'expense' && description.trim() === '')
+      return t('expenseForm.descriptionRequired');
+    return validateText(description, LIMITS.descriptionLength);
+  }
+
+  return (
+    <Screen
+      footer={
+        <EntryFooter entry={entry} save={save} isUploading={isUploading && kind === 'expense'} />
+      }
+    >
+      <Column gap="md">
+        <EntryHeader entry={entry} onPressTarget={targetSheet.open} />
+        {kind === 'iou' && <IouFields entry={entry} onChooseTarget={targetSheet.open} />}
+        <AmountField entry={entry} />
+        <Column gap="sm">
+          <FormTextField
+            control={form.control}
+            name="description"
+            rules={{ validate: (_value, { description }) => validateDescription(description) }}
+            label={t('expenseForm.description')}
+            placeholder={t(`expenseForm.descriptionPlaceholders.${kind}`)}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <DetailChips entry={entry} />
+        </Column>
+        {kind === 'expense' && view && <PayerSection entry={entry} view={view} />}
+      </Column>
+      {kind === 'expense' && view && <SplitSection entry={entry} view={view} />}
+      <FormTextField
+        control={form.control}
+        name="notes"
+        rules={{ validate: (_value, { notes }) => validateText(notes, LIMITS.notesLength) }}
+        label={t('expenseForm.notes')}
+        placeholder={t('expenseForm.notesPlaceholder')}
+        multiline
+      />
+      {view && <EntryReceiptField entry={entry} onChangeUploading={setIsUploading} />}
+      <TargetSheet
+        isOpen={targetSheet.isOpen}
+        onClose={targetSheet.close}
+        selectedGroupId={view?.group.id}
+        onSelect={entry.changeTarget}
+      />
+      <OptionSheet
+        title={t('expenseForm.repeat.scopeTitle')}
+        isOpen={scopeSheet.isOpen}
+        onClose={scopeSheet.close}
+        options={SERIES_SCOPES.map((value) => ({
+          value,
+          label: t(`expenseForm.repeat.${value}`),
+          subtitle: t(`expenseForm.repeat.${value}Hint`),
+        }))}
+        value={undefined}
+        onSelect={save.run}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { getPersonLabel } from '../../components/personNames';
+import type { GroupView } from '../../store/appStore';
+import { AppText } from '../../ui/AppText';
+import { IconCircle } from '../../ui/IconCircle';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { OptionSheet } from '../../ui/OptionSheet';
+import { RowGroup } from '../../ui/RowGroup';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useSheetState } from '../../ui/useSheetState';
+import { listPersonOptions } from './listPersonOptions';
+import { PersonValueList } from './PersonValueList';
+import type { EntryFormState } from './useEntryForm';
+
+/** Who paid, or who received a refund. */
+export function PayerSection({
+  entry,
+  view,
+}: {
+  entry: EntryFormState;
+  view: GroupView;
+}): ReactNode {
+  const { draft, people, evaluation, updateDraft } = entry;
+  const { t } = useTranslation();
+  const sheet = useSheetState();
+  const label = t(draft.isRefund ? 'expenseForm.payers.receivedBy' : 'expenseForm.payers.paidBy');
+  const singlePayerId = draft.hasSeveralPayers ? null : draft.payerId;
+  const severalOption = {
+    value: null,
+    label: t('expenseForm.payers.several'),
+    leading: <IconCircle icon={UsersRound} size={32} />,
+  };
+  const changeText = useCallback(
+    (personId: string, text: string) =>
+      updateDraft(({ payerTexts }) => ({ payerTexts: { ...payerTexts, [personId]: text } })),
+    [updateDraft],
+  );
+
+  const payerSummary = singlePayerId && (
+    <Row style={{ maxWidth: '100%' }}>
+      <PersonAvatar person={view.peopleById.get(singlePayerId)} size={28} />
+      <AppText variant="strong" numberOfLines={2}>
+        {getPersonLabel(view, singlePayerId)}
+      </AppText>
+    </Row>
+  );
+  return (
+    <Column gap="sm">
+      <RowGroup>
+        <SwitchRow
+          icon={Undo2}
+          label={t('expenseForm.payers.refund')}
+          subtitle={draft.isRefund ? t('expenseForm.payers.refundHint') : undefined}
+          value={draft.isRefund}
+          onChange={(isRefund) => updateDraft({ isRefund })}
+        />
+        <ListRow
+          icon={Wallet}
+          title={label}
+          trailing={payerSummary ?? severalOption.label}
+          onPress={sheet.open}
+        />
+      </RowGroup>
+      {draft.hasSeveralPayers && (
+        <PersonValueList
+          entry={entry}
+          view={view}
+          mode="exact"
+          fieldLabel={label}
+          texts={draft.payerTexts}
+          allocation={evaluation.payers}
+          onChangeText={changeText}
+        />
+      )}
+      <OptionSheet
+        title={label}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        options={[severalOption, ...listPersonOptions(view, people)]}
+        value={singlePayerId}
+        onSelect={(payerId) => updateDraft({ payerId, hasSeveralPayers: payerId === null })}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import type { TextByPersonId, TypedSplitMode } from '@tallygrove/core/expenses/draft/draftTypes';
+import type { Allocation } from '@tallygrove/core/expenses/draft/evaluateDraft';
+import type { ValueErrorCode } from '@tallygrove/core/expenses/draft/personValues';
+import { getCurrencySymbol } from '@tallygrove/core/money/currencies';
+import type { ReactNode } from 'react';
+import { getPersonLabel } from '../../components/personNames';
+import { formatAmountInput, getAmountErrorMessage } from '../../i18n/amountInput';
+import { i18n } from '../../i18n/i18n';
+import type { GroupView } from '../../store/appStore';
+import { RowGroup } from '../../ui/RowGroup';
+import { PersonAmountsContext } from './PersonAmountText';
+import { PersonValueRow } from './PersonValueRow';
+import type { EntryFormState } from './useEntryForm';
+
+const WEIGHT_UNITS = { percent: '%', shares: '×' };
+
+interface PersonValueListProps {
+  entry: EntryFormState;
+  view: GroupView;
+  mode: TypedSplitMode;
+  fieldLabel: string;
+  texts: TextByPersonId;
+  allocation: Allocation;
+  /** Must have a stable identity, or every row renders on each keystroke. */
+  onChangeText: (personId: string, text: string) => void;
+}
+
+function getValueErrorMessage(
+  errorCode: ValueErrorCode,
+  mode: TypedSplitMode,
+  currency: string,
+): string {
+  if (errorCode === 'negative') return i18n.t('expenseForm.valueErrors.negative');
+  if (errorCode === 'too_large') return i18n.t('expenseForm.valueErrors.tooLarge');
+  if (errorCode === 'too_many_decimals' && mode !== 'exact')
+    return i18n.t('expenseForm.valueErrors.tooManyDecimals');
+  return getAmountErrorMessage(errorCode, currency);
+}
+
+/** One number field for each person, with their resulting amount. */
+export function PersonValueList({
+  entry,
+  view,
+  mode,
+  fieldLabel,
+  texts,
+  allocation,
+  onChangeText,
+}: PersonValueListProps): ReactNode {
+  const { currency } = entry.draft;
+  const placeholder = mode === 'exact' ? formatAmountInput(0, currency) : '0';
+  const unit = mode === 'exact' ? getCurrencySymbol(currency) : WEIGHT_UNITS[mode];
+  return (
+    <PersonAmountsContext value={{ amountsMinor: allocation.amountsMinor, currency }}>
+      <RowGroup>
+        {entry.people.map((person) => {
+          const errorCode = allocation.errorCodes.get(person.id);
+          return (
+            <PersonValueRow
+              key={person.id}
+              person={person}
+              name={getPersonLabel(view, person.id)}
+              fieldLabel={fieldLabel}
+              text={texts[person.id] ?? ''}
+              placeholder={placeholder}
+              unit={unit}
+              error={errorCode && getValueErrorMessage(errorCode, mode, currency)}
+              onChangeText={onChangeText}
+            />
+          );
+        })}
+      </RowGroup>
+    </PersonAmountsContext>
+  );
+}

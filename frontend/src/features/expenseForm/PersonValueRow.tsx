@@ -1,0 +1,114 @@
+import type { Person } from '@tallygrove/core/api/groupSchemas';
+import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { FONT_FAMILIES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { BareInput } from '../../ui/BareInput';
+import { FieldError, useFieldStyles } from '../../ui/Field';
+import { Column, Row, SplitRow } from '../../ui/layout';
+import { PersonAmountText } from './PersonAmountText';
+
+const CHARACTER_WIDTH = 10;
+const MIN_CHARACTER_COUNT = 6;
+
+interface PersonValueRowProps {
+  person: Person;
+  name: string;
+  /** Spoken before the name, such as "Percent". */
+  fieldLabel: string;
+  text: string;
+  placeholder: string;
+  /** A currency sign, `%` or `×`. */
+  unit: string;
+  error: string | undefined;
+  onChangeText: (personId: string, text: string) => void;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  person: { gap: 12 },
+  frame: {
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    gap: SPACING.xs,
+    paddingHorizontal: 0,
+    paddingRight: 12,
+  },
+  input: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    textAlign: 'right',
+    fontFamily: FONT_FAMILIES.heading,
+    fontVariant: ['tabular-nums'],
+  },
+});
+
+export const PersonValueRow = memo(function PersonValueRow({
+  person,
+  name,
+  fieldLabel,
+  text,
+  placeholder,
+  unit,
+  error,
+  onChangeText,
+}: PersonValueRowProps): ReactNode {
+  const { t } = useTranslation();
+  const fieldStyles = useFieldStyles();
+  const { fontScale } = useWindowDimensions();
+  const [isFocused, setIsFocused] = useState(false);
+  const width =
+    Math.max(MIN_CHARACTER_COUNT, text.length) * CHARACTER_WIDTH * fontScale + SPACING.sm;
+
+  const field = (
+    <View
+      style={[
+        fieldStyles.frame,
+        styles.frame,
+        isFocused && fieldStyles.focused,
+        Boolean(error) && fieldStyles.invalid,
+      ]}
+    >
+      <BareInput
+        aria-label={`${fieldLabel}: ${name}`}
+        value={text}
+        placeholder={placeholder}
+        inputMode="decimal"
+        autoComplete="off"
+        returnKeyType="done"
+        selectTextOnFocus
+        onChangeText={(nextText) => onChangeText(person.id, nextText)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { width }]}
+      />
+      <View aria-hidden>
+        <AppText variant="chip" color="secondaryText">
+          {unit}
+        </AppText>
+      </View>
+    </View>
+  );
+  return (
+    <Column gap="xs" style={styles.row}>
+      <SplitRow trailing={field}>
+        <Row style={styles.person}>
+          <PersonAvatar person={person} size={32} />
+          <Column grows>
+            <AppText variant="strong">{name}</AppText>
+            {!isActivePerson(person) && (
+              <AppText variant="caption" color="secondaryText">
+                {t('expenseForm.removedPerson.label')}
+              </AppText>
+            )}
+            <PersonAmountText personId={person.id} variant="caption" color="secondaryText" />
+          </Column>
+        </Row>
+      </SplitRow>
+      <FieldError message={error} />
+    </Column>
+  );
+});

@@ -1,0 +1,144 @@
+import { LIMITS } from '@tallygrove/core/limits';
+import Search from 'lucide-react-native/icons/search';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupThumbnail } from '../../components/GroupThumbnail';
+import { normalizeSearchText } from '../../components/normalizeSearchText';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { useServices, useSession } from '../../session/SessionContext';
+import { useAppState, useUser } from '../../store/hooks';
+import { selectActiveGroups, selectFriends } from '../../store/selectors';
+import { ChoiceRow } from '../../ui/ChoiceRow';
+import { IconCircle } from '../../ui/IconCircle';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { createPairTarget, type EntryTarget, getFriendTarget } from './entryTarget';
+import { validateText } from './validateText';
+
+/** The rows are not virtualized. Searching finds the rest. */
+const MAX_SECTION_ROW_COUNT = 30;
+
+interface TargetSelection {
+  selectedGroupId: string | undefined;
+  onSelect: (target: EntryTarget) => void;
+}
+
+function TargetList({
+  query,
+  selectedGroupId,
+  onSelect,
+}: TargetSelection & { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useSession().engine;
+  const { generateId } = useServices();
+  const user = useUser();
+  const name = query.trim();
+  const normalizedQuery = normalizeSearchText(query);
+  const isMatch = (text: string): boolean => normalizeSearchText(text).includes(normalizedQuery);
+  const views = useAppState(selectActiveGroups).filter(
+    ({ group }) => !group.isPrivatePair && isMatch(group.name),
+  );
+  const friends = useAppState(selectFriends).filter(({ person }) => isMatch(person.name));
+
+  return (
+    <Column gap="lg">
+      {name === '' && friends.length === 0 && (
+        <Notice icon={UserRoundPlus} message={t('expenseForm.target.emptyHint')} />
+      )}
+      {views.length > 0 && (
+        <Section title={t('expenseForm.target.groups')}>
+          {views.slice(0, MAX_SECTION_ROW_COUNT).map((view) => (
+            <ChoiceRow
+              key={view.group.id}
+              title={view.group.name}
+              leading={<GroupThumbnail group={view.group} size={36} />}
+              isSelected={view.group.id === selectedGroupId}
+              onPress={() => onSelect({ view })}
+            />
+          ))}
+        </Section>
+      )}
+      {friends.length > 0 && (
+        <Section title={t('expenseForm.target.friends')}>
+          {friends.slice(0, MAX_SECTION_ROW_COUNT).map((friend) => (
+            <ChoiceRow
+              key={friend.friendId}
+              title={friend.person.name}
+              leading={<PersonAvatar person={friend.person} size={36} />}
+              isSelected={friend.lines.some(
+                ({ group }) => group.isPrivatePair && group.id === selectedGroupId,
+              )}
+              onPress={() => onSelect(getFriendTarget(store.getState(), friend, generateId))}
+            />
+          ))}
+        </Section>
+      )}
+      {name !== '' && !validateText(name, LIMITS.nameLength) && (
+        <Section title={t('expenseForm.target.newPerson')}>
+          <ListRow
+            title={t('expenseForm.target.addPerson', { name })}
+            subtitle={t('expenseForm.target.addPersonHint')}
+            leading={<IconCircle icon={UserRoundPlus} />}
+            onPress={() =>
+              onSelect(
+                createPairTarget(user, { name, userId: null, contactId: generateId() }, generateId),
+              )
+            }
+          />
+        </Section>
+      )}
+    </Column>
+  );
+}
+
+/** Chooses a group, a friend, or anyone by name. */
+export function TargetSheet({
+  isOpen,
+  onClose,
+  selectedGroupId,
+  onSelect,
+}: TargetSelection & { isOpen: boolean; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+
+  function closeSheet(): void {
+    setQuery('');
+    onClose();
+  }
+
+  function selectTarget(target: EntryTarget): void {
+    closeSheet();
+    if (target.view.group.id !== selectedGroupId) onSelect(target);
+  }
+
+  const searchLabel = t('expenseForm.target.search');
+  const searchField = (
+    <TextField
+      label={searchLabel}
+      hidesLabel
+      placeholder={searchLabel}
+      icon={Search}
+      error={validateText(query, LIMITS.nameLength)}
+      onChangeText={setQuery}
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="search"
+    />
+  );
+  return (
+    <Sheet
+      title={t('expenseForm.target.title')}
+      isOpen={isOpen}
+      onClose={closeSheet}
+      isTall
+      header={searchField}
+    >
+      <TargetList query={query} selectedGroupId={selectedGroupId} onSelect={selectTarget} />
+    </Sheet>
+  );
+}
