@@ -1,4 +1,5 @@
 import type { Session } from '../../session/openSession';
+import { savePhoto } from './savePhoto';
 
 /** `photoUri` is a local, resized photo, or null to remove the cover. */
 export interface CoverChange {
@@ -6,8 +7,10 @@ export interface CoverChange {
 }
 
 /** Needs a connection. A group that is still queued is sent first. */
-export async function saveCoverChange(
-  _session: Session,
-  _groupId: string,
-  _change: CoverChange,
-): Promise<void> {}
+export function saveCoverChange(
+  session: Session,
+  groupId: string,
+  { photoUri }: CoverChange,
+): Promise<void> {
+  return savePhoto(session, `/groups/${groupId}/cover`, photoUri);
+}

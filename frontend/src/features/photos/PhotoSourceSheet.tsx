@@ -1,0 +1,104 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Linking } from 'react-native';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { logError } from '../../platform/logError';
+import {
+  hasPhotoPermission,
+  type PhotoSource,
+  requestPhotoPermission,
+} from '../../platform/photoPicker';
+import { useIsOffline } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { RowGroup } from '../../ui/RowGroup';
+import { Sheet } from '../../ui/Sheet';
+
+interface PhotoSourceOptionsProps {
+  onClose: () => void;
+  /** Called once the source's permission is granted. */
+  onSelect: (source: PhotoSource) => void;
+  /** Adds an option that removes the current photo. */
+  onRemove?: () => void;
+}
+
+function PhotoSourceOptions({ onClose, onSelect, onRemove }: PhotoSourceOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const openSettings = useAsyncAction(() => Linking.openSettings());
+  const selectSource = useAsyncAction(async (source: PhotoSource) => {
+    if (!(await requestPhotoPermission(source))) return setDeniedSource(source);
+    onClose();
+    onSelect(source);
+  });
+
+  // The user can grant the permission in Settings and return to this sheet.
+  useEffect(() => {
+    if (!deniedSource) return;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      hasPhotoPermission(deniedSource).then((isGranted) => {
+        if (isGranted) setDeniedSource(null);
+      }, logError);
+    });
+    return () => subscription.remove();
+  }, [deniedSource]);
+
+  return (
+    <>
+      <OfflineNotice message={t('photos.offline')} />
+      {deniedSource && (
+        <>
+          <Notice tone="warning" icon={Lock} message={t(`photos.denied.${deniedSource}`)} />
+          <Button label={t('photos.openSettings')} onPress={openSettings.run} />
+        </>
+      )}
+      <RowGroup>
+        <ListRow
+          icon={Camera}
+          title={t('photos.sources.camera')}
+          disabled={isOffline}
+          onPress={() => selectSource.run('camera')}
+        />
+        <ListRow
+          icon={Images}
+          title={t('photos.sources.library')}
+          disabled={isOffline}
+          onPress={() => selectSource.run('library')}
+        />
+        {onRemove && (
+          <ListRow
+            icon={Trash}
+            title={t('photos.remove')}
+            color="negative"
+            disabled={isOffline}
+            onPress={() => {
+              onClose();
+              onRemove();
+            }}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+/** Offers the camera and the library, asks for the permission, and explains a denial. */
+export function PhotoSourceSheet({
+  title,
+  isOpen,
+  ...optionsProps
+}: PhotoSourceOptionsProps & { title: string; isOpen: boolean }): ReactNode {
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={optionsProps.onClose}>
+      <PhotoSourceOptions {...optionsProps} />
+    </Sheet>
+  );
+}

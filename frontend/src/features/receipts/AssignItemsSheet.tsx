@@ -1,0 +1,103 @@
+import type { ReceiptItem, ShareInput } from '@tallygrove/core/api/expenseSchemas';
+import { toggleAssignee } from '@tallygrove/core/receipts/receiptItems';
+import { splitByItems } from '@tallygrove/core/receipts/splitByItems';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native-gesture-handler';
+import { MoneyText } from '../../components/MoneyText';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ChoiceRow, useChoiceRowStyles } from '../../ui/ChoiceRow';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Touchable } from '../../ui/Touchable';
+import { formatAssigneeNames, getItemTitle } from './itemText';
+import type { ItemizedReceipt } from './ReceiptItemList';
+
+const MAX_NAME_WIDTH = 120;
+
+interface AssignItemsSheetProps extends ItemizedReceipt {
+  isOpen: boolean;
+  onClose: () => void;
+  onChangeItem: (itemIndex: number, item: ReceiptItem) => void;
+  onApply: (shares: ShareInput[]) => void;
+}
+
+/** Assigns items to one person at a time, which keeps the list short in a large group. */
+export function AssignItemsSheet({
+  items,
+  totalMinor,
+  currency,
+  people,
+  isOpen,
+  onClose,
+  onChangeItem,
+  onApply,
+}: AssignItemsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const choiceStyles = useChoiceRowStyles();
+  const [selectedPersonId, setSelectedPersonId] = useState<string>();
+  const selectedPerson = people.find(({ id }) => id === selectedPersonId) ?? people[0];
+  if (!selectedPerson) return null;
+
+  const personIds = people.map(({ id }) => id);
+  const shares = splitByItems(items, totalMinor ?? 0, personIds);
+  const owedByPersonId = new Map(shares.map(({ personId, value }) => [personId, value]));
+
+  // Gesture Handler's ScrollView scrolls inside the sheet's pan gesture on Android.
+  const personPicker = (
+    <ScrollView horizontal>
+      <Row role="radiogroup" aria-label={t('receipts.assign.people')}>
+        {people.map((person) => (
+          <Touchable
+            key={person.id}
+            role="radio"
+            aria-checked={person === selectedPerson}
+            onPress={() => setSelectedPersonId(person.id)}
+            style={[choiceStyles.row, person === selectedPerson && choiceStyles.selected]}
+          >
+            <PersonAvatar person={person} size={32} />
+            <Column>
+              <AppText variant="chip" numberOfLines={1} style={{ maxWidth: MAX_NAME_WIDTH }}>
+                {person.name}
+              </AppText>
+              <MoneyText amountMinor={owedByPersonId.get(person.id) ?? 0} currency={currency} />
+            </Column>
+          </Touchable>
+        ))}
+      </Row>
+    </ScrollView>
+  );
+
+  return (
+    <Sheet
+      title={t('receipts.assign.title')}
+      isOpen={isOpen}
+      onClose={onClose}
+      header={personPicker}
+      footer={
+        <Button
+          label={t('receipts.assign.apply')}
+          disabled={shares.length === 0}
+          onPress={() => onApply(shares)}
+        />
+      }
+    >
+      <AppText variant="caption" color="secondaryText">
+        {totalMinor ? t('receipts.assign.hint') : t('receipts.assign.needsTotal')}
+      </AppText>
+      {items.map((item, itemIndex) => (
+        <ChoiceRow
+          key={itemIndex}
+          role="checkbox"
+          title={getItemTitle(item, itemIndex)}
+          subtitle={formatAssigneeNames(item, people) || t('receipts.assign.everyone')}
+          trailing={<MoneyText amountMinor={item.amountMinor} currency={currency} />}
+          isSelected={item.personIds.includes(selectedPerson.id)}
+          onPress={() => onChangeItem(itemIndex, toggleAssignee(item, selectedPerson.id))}
+        />
+      ))}
+    </Sheet>
+  );
+}
