@@ -12,11 +12,11 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/SkeletonRows';
+import { LegalLinks } from '../auth/LegalLinks';
 import type { Billing, ProPlan } from './billing';
 import { useOfferings } from './billingQueries';
 import { PlanCards } from './PlanCards';
 import { ProOverview } from './ProOverview';
-import { SubscriptionTerms } from './SubscriptionTerms';
 import { usePurchaseActions } from './usePurchaseActions';
 
 function PaywallLayout({
@@ -89,7 +89,10 @@ function StorePaywall({ billing }: { billing: Billing }): ReactNode {
         isBusy={restore.isRunning}
         disabled={purchase.isRunning}
       />
-      <SubscriptionTerms />
+      <AppText variant="caption" color="secondaryText" align="center">
+        {t('pro.storeTerms')}
+      </AppText>
+      <LegalLinks />
     </PaywallLayout>
   );
 }
