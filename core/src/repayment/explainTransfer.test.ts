@@ -13,7 +13,7 @@ describe('explainTransfer', () => {
     expect(explainTransfer(expenses, planGroupRepayments(expenses), 'USD', parties)).toEqual({
       plannedMinor: 15,
       direct: { totalMinor: 40, entries: [{ expense: expenses[0], amountMinor: 40 }] },
-      adjustments: [{ personId: 'C', amountMinor: -25 }],
+      adjustments: [{ personId: 'C', directMinor: -25, plannedMinor: 0, amountMinor: -25 }],
     });
   });
 
@@ -26,7 +26,7 @@ describe('explainTransfer', () => {
     expect(explainTransfer(expenses, planGroupRepayments(expenses), 'USD', parties)).toEqual({
       plannedMinor: 10,
       direct: { totalMinor: 0, entries: [] },
-      adjustments: [{ personId: 'B', amountMinor: 10 }],
+      adjustments: [{ personId: 'B', directMinor: 10, plannedMinor: 0, amountMinor: 10 }],
     });
   });
 });

@@ -5,6 +5,14 @@ import { type ItemizedTotal, itemizeTotal } from './itemizeTotal.ts';
 import type { CurrencyPlan, TransferParties } from './repaymentTypes.ts';
 import { getCurrencyTransfers, getNetTransferMinor } from './transfers.ts';
 
+/** The sender's position with a third person. `amountMinor` = `directMinor` − `plannedMinor`. */
+export interface TransferAdjustment {
+  personId: string;
+  directMinor: number;
+  plannedMinor: number;
+  amountMinor: number;
+}
+
 /** `plannedMinor` = `direct.totalMinor` + the adjustments. Positive amounts are owed by the sender. */
 export interface TransferExplanation {
   plannedMinor: number;
@@ -14,7 +22,7 @@ export interface TransferExplanation {
    * pays this here instead of to that person. Negative: that person pays it instead of the sender,
    * or the sender pays it to that person instead.
    */
-  adjustments: { personId: string; amountMinor: number }[];
+  adjustments: TransferAdjustment[];
 }
 
 /** Reconciles the direct debt between two people with the plan's transfer between them, if any. */
@@ -36,7 +44,8 @@ export function explainTransfer(
   const adjustments = [...thirdPersonIds].sort(compareStrings).map((personId) => {
     const otherParties = { fromPersonId: parties.fromPersonId, toPersonId: personId };
     const directMinor = getNetTransferMinor(directDebts, otherParties);
-    return { personId, amountMinor: directMinor - getNetTransferMinor(transfers, otherParties) };
+    const plannedMinor = getNetTransferMinor(transfers, otherParties);
+    return { personId, directMinor, plannedMinor, amountMinor: directMinor - plannedMinor };
   });
   return {
     plannedMinor: getNetTransferMinor(transfers, parties),

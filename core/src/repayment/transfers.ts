@@ -6,6 +6,19 @@ export function hasSameParties(left: TransferParties, right: TransferParties): b
   return left.fromPersonId === right.fromPersonId && left.toPersonId === right.toPersonId;
 }
 
+export function hasParty(parties: TransferParties, personId: string): boolean {
+  return parties.fromPersonId === personId || parties.toPersonId === personId;
+}
+
+export function reverseParties({ fromPersonId, toPersonId }: TransferParties): TransferParties {
+  return { fromPersonId: toPersonId, toPersonId: fromPersonId };
+}
+
+/** Returns the parties in the direction of a signed amount. */
+export function orientParties(parties: TransferParties, amountMinor: number): TransferParties {
+  return amountMinor < 0 ? reverseParties(parties) : parties;
+}
+
 /** Returns the sender, recipient and amount of a payment. */
 export function getPaymentTransfer({
   payers: [payer],
@@ -25,7 +38,7 @@ export function getNetTransferMinor(
   transfers: readonly Transfer[],
   parties: TransferParties,
 ): number {
-  const reversedParties = { fromPersonId: parties.toPersonId, toPersonId: parties.fromPersonId };
+  const reversedParties = reverseParties(parties);
   return sumBy(transfers, (transfer) => {
     if (hasSameParties(transfer, parties)) return transfer.amountMinor;
     return hasSameParties(transfer, reversedParties) ? -transfer.amountMinor : 0;

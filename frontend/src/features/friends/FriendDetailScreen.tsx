@@ -1,5 +1,82 @@
-import type { ReactNode } from 'react';
+import { listSharedExpenses } from '@tallygrove/core/friends/listSharedExpenses';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BalanceSummary } from '../../components/BalanceSummary';
+import { ExpenseListScreen } from '../../components/ExpenseListScreen';
+import { SyncNotice } from '../../components/SyncNotice';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import type { GroupExpense } from '../../store/selectors';
+import { SPACING } from '../../theme/tokens';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/layout';
+import { RowGroup } from '../../ui/RowGroup';
+import { Section } from '../../ui/Section';
+import { PendingPaymentNotices } from '../settleUp/PendingPaymentNotices';
+import { FriendActions } from './FriendActions';
+import { FriendBalanceCard } from './FriendBalanceCard';
+import { SharedGroupRow } from './SharedGroupRow';
+import { type SharedGroup, useFriend } from './useFriend';
 
-export function FriendDetailScreen(): ReactNode {
-  return null;
+function listEntries(line: SharedGroup): GroupExpense[] {
+  const { view } = line;
+  return listSharedExpenses(line, view.expenses).map((expense) => ({ view, expense }));
+}
+
+export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const friend = useFriend(route.params.friendId);
+  const entries = useMemo(() => friend?.lines.flatMap(listEntries) ?? [], [friend]);
+  if (!friend) return <UnavailableScreen />;
+
+  function openExplanation(line: SharedGroup): void {
+    const latestExpense = listEntries(line).at(-1)?.expense;
+    navigation.navigate('TransferExplanation', {
+      groupId: line.group.id,
+      fromPersonId: line.userPersonId,
+      toPersonId: line.friendPersonId,
+      currency: line.balances[0]?.currency ?? latestExpense?.currency ?? line.group.defaultCurrency,
+    });
+  }
+
+  const header = (
+    <Column gap="md" style={{ paddingBottom: SPACING.md }}>
+      <SyncNotice />
+      <FriendBalanceCard friend={friend} />
+      {friend.lines.map(({ view, group, friendPersonId }) => (
+        <PendingPaymentNotices key={group.id} view={view} toPersonId={friendPersonId} />
+      ))}
+      <FriendActions friend={friend} />
+      <Section title={t('friends.byGroup')}>
+        <RowGroup>
+          {friend.lines.map((line) => (
+            <SharedGroupRow
+              key={line.group.id}
+              group={line.group}
+              trailing={
+                <BalanceSummary balances={line.balances} owedLabel={t('shared.balance.owesYou')} />
+              }
+              onPress={() => openExplanation(line)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </Column>
+  );
+
+  return (
+    <ExpenseListScreen
+      entries={entries}
+      header={header}
+      showsGroup={friend.lines.length > 1}
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title={t('friends.noExpensesTitle')}
+          message={t('friends.noExpensesMessage', { name: friend.person.name })}
+        />
+      }
+    />
+  );
 }

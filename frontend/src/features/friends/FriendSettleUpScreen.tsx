@@ -1,5 +1,44 @@
-import type { ReactNode } from 'react';
+import { listSettlementBalances } from '@tallygrove/core/friends/buildFriendSettlement';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { SettlementForm } from './SettlementForm';
+import { useFriend } from './useFriend';
 
-export function FriendSettleUpScreen(): ReactNode {
-  return null;
+export function FriendSettleUpScreen({
+  route,
+  navigation,
+}: ScreenProps<'FriendSettleUp'>): ReactNode {
+  const { t } = useTranslation();
+  const friend = useFriend(route.params.friendId);
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  if (!friend) return <UnavailableScreen />;
+
+  const balances = listSettlementBalances(friend);
+  const balance = balances.find(({ currency }) => currency === selectedCurrency) ?? balances[0];
+  if (!balance) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={CircleCheck}
+          title={t('friends.settled')}
+          message={t('friends.settlement.settledMessage', { name: friend.person.name })}
+          action={{ label: t('shared.done'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <SettlementForm
+      friend={friend}
+      balance={balance}
+      currencies={balances.map(({ currency }) => currency)}
+      onChangeCurrency={setSelectedCurrency}
+      navigation={navigation}
+    />
+  );
 }

@@ -1,0 +1,36 @@
+import type { Person } from '@tallygrove/core/api/groupSchemas';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { copyWithToast } from '../../components/textSharing';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { Column, SplitRow } from '../../ui/layout';
+
+/** The recipient's own instructions, such as an IBAN. Renders nothing when they have none. */
+export function PaymentDetailsCard({ recipient }: { recipient: Person | undefined }): ReactNode {
+  const { t } = useTranslation();
+  if (!recipient?.paymentDetails) return null;
+  const { name, paymentDetails } = recipient;
+  return (
+    <Card variant="muted">
+      <SplitRow
+        trailing={
+          <Chip
+            icon={Copy}
+            label={t('shared.copy')}
+            onPress={() => copyWithToast(paymentDetails)}
+          />
+        }
+      >
+        <Column gap="xs">
+          <AppText variant="label" color="secondaryText">
+            {t('payments.paymentDetails', { name })}
+          </AppText>
+          <AppText selectable>{paymentDetails}</AppText>
+        </Column>
+      </SplitRow>
+    </Card>
+  );
+}

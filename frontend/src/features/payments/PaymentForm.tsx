@@ -1,0 +1,152 @@
+import { LIMITS } from '@tallygrove/core/limits';
+import type { ReactNode } from 'react';
+import { Controller, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountCard } from '../../components/AmountCard';
+import { DateChip } from '../../components/DateChip';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { validatePositiveAmount } from '../../i18n/amountInput';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useSession } from '../../session/SessionContext';
+import type { GroupView } from '../../store/appStore';
+import { FormTextField } from '../../ui/FormTextField';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { showToast } from '../../ui/toast';
+import { FullAmountHint } from './FullAmountHint';
+import { PartiesField } from './PartiesField';
+import { PaymentDetailsCard } from './PaymentDetailsCard';
+import { PaymentFooter } from './PaymentFooter';
+import { findPlannedMinor, hasValidParties, toPaymentContent } from './paymentFormValues';
+import { PaymentMethodField, usePaymentMethod } from './PaymentMethodField';
+import { type PaymentTarget, savePayment } from './paymentTarget';
+import { DuplicateWarning, OverpaymentWarning } from './PaymentWarnings';
+import { useStartCheckout } from './useStartCheckout';
+
+interface PaymentFormProps extends Pick<ScreenProps<'PaymentForm'>, 'navigation'> {
+  view: GroupView;
+  target: PaymentTarget;
+}
+
+export function PaymentForm({ view, target, navigation }: PaymentFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { engine } = useSession();
+  const startCheckout = useStartCheckout();
+  const { control, handleSubmit, watch, formState } = useForm({
+    defaultValues: target.initialValues,
+  });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const { allowRemoval } = useDiscardGuard(isDirty);
+  const { field: currencyField } = useController({
+    control,
+    name: 'currency',
+    rules: { deps: 'amountText' },
+  });
+
+  const values = watch();
+  const { parties, currency } = values;
+  const editedPaymentId = target.openedPayment?.id;
+  const isNew = !editedPaymentId && !target.queueEntryId;
+  const { method, methods } = usePaymentMethod(
+    values.paymentMethod,
+    isNew && parties.fromPersonId === view.me.id,
+  );
+  const content = toPaymentContent({ ...values, paymentMethod: method });
+  // The store has the saved payment before the screen closes, and the hints would refer to it.
+  const showsHints = !isSubmitting && !isSubmitSuccessful;
+
+  const submitForm = handleSubmit(async () => {
+    if (!content) throw new Error('validated payment form values must have content');
+    if (method === 'online') {
+      const expenseId = await startCheckout(view.group.id, content);
+      allowRemoval();
+      navigation.replace('Checkout', { expenseId });
+      return;
+    }
+    await savePayment(engine, view, target, content);
+    showToast(t(editedPaymentId ? 'payments.updated' : 'payments.recorded'));
+    allowRemoval();
+    navigation.goBack();
+  });
+  const submit = useAsyncAction(() => submitForm(), 'inline');
+
+  return (
+    <Screen gap="md" footer={<PaymentFooter method={method} submit={submit} />}>
+      <Controller
+        control={control}
+        name="amountText"
+        rules={{ validate: (text, form) => validatePositiveAmount(text, form.currency) }}
+        render={({ field, fieldState }) => (
+          <AmountCard
+            ref={field.ref}
+            label={t('payments.amount')}
+            value={field.value}
+            onChangeText={field.onChange}
+            currency={currency}
+            onChangeCurrency={currencyField.onChange}
+            error={fieldState.error?.message}
+            autoFocus={target.initialValues.amountText === ''}
+            selectTextOnFocus
+            returnKeyType="done"
+          >
+            {showsHints && !editedPaymentId && (
+              <FullAmountHint
+                fullMinor={findPlannedMinor(view, currency, parties)}
+                amountText={field.value}
+                currency={currency}
+                onChangeText={field.onChange}
+              />
+            )}
+          </AmountCard>
+        )}
+      />
+      {showsHints && content && (
+        <>
+          <DuplicateWarning view={view} content={content} editedPaymentId={editedPaymentId} />
+          <OverpaymentWarning view={view} content={content} editedPaymentId={editedPaymentId} />
+        </>
+      )}
+      <Controller
+        control={control}
+        name="parties"
+        rules={{
+          validate: (value) => hasValidParties(value) || t('errors.transfer_parties_invalid'),
+        }}
+        render={({ field, fieldState }) => (
+          <PartiesField
+            view={view}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {parties.toPersonId !== view.me.id && (
+        <PaymentDetailsCard recipient={view.peopleById.get(parties.toPersonId)} />
+      )}
+      <Controller
+        control={control}
+        name="paymentMethod"
+        render={({ field }) => (
+          <PaymentMethodField methods={methods} method={method} onChange={field.onChange} />
+        )}
+      />
+      <Row>
+        <Controller
+          control={control}
+          name="date"
+          render={({ field }) => <DateChip value={field.value} onChange={field.onChange} />}
+        />
+      </Row>
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('payments.notes')}
+        placeholder={t('payments.notesPlaceholder')}
+        maxLength={LIMITS.notesLength}
+        returnKeyType="done"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import type {
+  CurrencyPlan,
+  Transfer,
+  TransferParties,
+} from '@tallygrove/core/repayment/repaymentTypes';
+import { getPersonName } from '../../components/personNames';
+import { i18n } from '../../i18n/i18n';
+import type { Formatters } from '../../i18n/useFormatters';
+import type { GroupView } from '../../store/appStore';
+
+/** Returns the key suffix of a sentence about two people. One about the user is translated apart. */
+function getPerspective(
+  { me }: GroupView,
+  parties: TransferParties,
+): 'FromYou' | 'ToYou' | 'Between' {
+  if (parties.fromPersonId === me.id) return 'FromYou';
+  return parties.toPersonId === me.id ? 'ToYou' : 'Between';
+}
+
+function getPartyNames(view: GroupView, parties: TransferParties): { from: string; to: string } {
+  return {
+    from: getPersonName(view, parties.fromPersonId),
+    to: getPersonName(view, parties.toPersonId),
+  };
+}
+
+export function describeParties(
+  view: GroupView,
+  sentence: 'pays' | 'owes' | 'rerouted',
+  parties: TransferParties,
+): string {
+  return i18n.t(
+    `settleUp.explanation.${sentence}${getPerspective(view, parties)}`,
+    getPartyNames(view, parties),
+  );
+}
+
+/** Returns a sentence such as "Ben pays you €12.50". `amount` is already formatted. */
+export function describeTransfer(
+  view: GroupView,
+  parties: TransferParties,
+  amount: string,
+): string {
+  return i18n.t(`settleUp.transfer${getPerspective(view, parties)}`, {
+    ...getPartyNames(view, parties),
+    amount,
+  });
+}
+
+/** Returns the plans as plain text for a group chat, where "you" would be ambiguous. */
+export function formatPlanText(
+  view: GroupView,
+  plans: readonly CurrencyPlan[],
+  { formatMoney }: Formatters,
+): string {
+  const formatLine = (transfer: Transfer, currency: string): string =>
+    i18n.t('settleUp.transferBetween', {
+      ...getPartyNames(view, transfer),
+      amount: formatMoney(transfer.amountMinor, currency),
+    });
+  const heading = view.group.isPrivatePair
+    ? i18n.t('settleUp.shareHeadingPrivate')
+    : i18n.t('settleUp.shareHeading', { group: view.group.name });
+  const lines = plans.flatMap(({ currency, transfers }) =>
+    transfers.map((transfer) => `• ${formatLine(transfer, currency)}`),
+  );
+  return [heading, ...lines].join('\n');
+}
