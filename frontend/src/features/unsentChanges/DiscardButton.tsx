@@ -21,7 +21,13 @@ function getDiscardMessage({ queue, groups }: AppState, entryId: string): string
   ].join('\n');
 }
 
-export function DiscardButton({ entryId }: { entryId: string }): ReactNode {
+interface DiscardButtonProps {
+  entryId: string;
+  /** Names the entry for screen readers. */
+  title: string;
+}
+
+export function DiscardButton({ entryId, title }: DiscardButtonProps): ReactNode {
   const { t } = useTranslation();
   const { engine } = useSession();
   const discard = useAsyncAction(async () => {
@@ -34,6 +40,12 @@ export function DiscardButton({ entryId }: { entryId: string }): ReactNode {
     if (isConfirmed) await engine.discardEntry(entryId);
   });
   return (
-    <Button grows variant="bordered" label={t('unsentChanges.discard')} onPress={discard.run} />
+    <Button
+      grows
+      variant="bordered"
+      label={t('unsentChanges.discard')}
+      accessibilityLabel={`${t('unsentChanges.discard')}: ${title}`}
+      onPress={discard.run}
+    />
   );
 }

@@ -17,9 +17,10 @@ import { Row, SplitRow } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ContentChanges } from '../expenseDetail/ContentChanges';
 import { DiscardButton } from './DiscardButton';
+import { EditButtons } from './EditButtons';
 import { listMutationContents } from './listMutationContents';
 import { findMutationGroup, getMutationTitle } from './mutationText';
-import { RefusedEntryActions } from './RefusedEntryActions';
+import { ResendButton } from './ResendButton';
 
 function findRefusedPrerequisite(entries: QueueEntry[], entry: QueueEntry): QueueEntry | undefined {
   return entries.find(
@@ -36,6 +37,9 @@ function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefin
   const groups = useAppState((state) => state.groups);
   const prerequisite = useAppState(({ queue }) => findRefusedPrerequisite(queue.entries, entry));
   const current = useExpense(isVersionedMutation(mutation) ? mutation.id : undefined);
+  const discardButton = (
+    <DiscardButton entryId={entry.id} title={getMutationTitle(groups, mutation)} />
+  );
 
   // Sending the prerequisite again sends this entry too.
   if (prerequisite) {
@@ -43,7 +47,7 @@ function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefin
     return (
       <>
         <Notice message={t('unsentChanges.reasons.dependant', { title })} />
-        <DiscardButton entryId={entry.id} />
+        {discardButton}
       </>
     );
   }
@@ -59,7 +63,11 @@ function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefin
       {mutation.type === 'updateExpense' && current && (
         <ContentChanges view={current.view} previous={current.expense} next={mutation.content} />
       )}
-      <RefusedEntryActions entry={entry} view={view} />
+      <ResendButton entry={entry} view={view} />
+      <Row wraps>
+        <EditButtons entry={entry} />
+        {discardButton}
+      </Row>
     </>
   );
 }

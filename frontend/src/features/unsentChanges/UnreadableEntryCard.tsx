@@ -16,7 +16,7 @@ export function UnreadableEntryCard({ id, text }: { id: string; text: string }):
       <ErrorNotice message={t('unsentChanges.unreadableReason')} />
       <Row wraps>
         <Button grows label={t('shared.copy')} onPress={() => copyWithToast(text)} />
-        <DiscardButton entryId={id} />
+        <DiscardButton entryId={id} title={t('unsentChanges.unreadableTitle')} />
       </Row>
     </Card>
   );

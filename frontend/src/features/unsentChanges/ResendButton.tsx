@@ -7,13 +7,10 @@ import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
 import type { QueueEntry } from '../../sync/queueEntry';
 import { Button } from '../../ui/Button';
-import { Column, Row } from '../../ui/layout';
 import { restoreMember } from '../groupSettings/restoreMember';
 import { applyConflictedEntry } from './applyConflictedEntry';
-import { DiscardButton } from './DiscardButton';
-import { EditButtons } from './EditButtons';
 
-interface RefusedEntryProps {
+interface ResendButtonProps {
   entry: QueueEntry;
   view: GroupView | undefined;
 }
@@ -24,7 +21,7 @@ interface ResendAction {
 }
 
 /** Selects how to send an entry again from the reason that it was refused. */
-function getResendAction(session: Session, { entry, view }: RefusedEntryProps): ResendAction {
+function getResendAction(session: Session, { entry, view }: ResendButtonProps): ResendAction {
   const { mutation, status, error } = entry;
   if (status === 'conflicted') {
     const editsDeletedExpense =
@@ -56,17 +53,8 @@ function getResendAction(session: Session, { entry, view }: RefusedEntryProps): 
   };
 }
 
-export function RefusedEntryActions({ entry, view }: RefusedEntryProps): ReactNode {
+export function ResendButton({ entry, view }: ResendButtonProps): ReactNode {
   const resendAction = getResendAction(useSession(), { entry, view });
   const resend = useAsyncAction(resendAction.run);
-
-  return (
-    <Column gap="sm">
-      <Button label={resendAction.label} isBusy={resend.isRunning} onPress={resend.run} />
-      <Row wraps>
-        <EditButtons entry={entry} />
-        <DiscardButton entryId={entry.id} />
-      </Row>
-    </Column>
-  );
+  return <Button label={resendAction.label} isBusy={resend.isRunning} onPress={resend.run} />;
 }
