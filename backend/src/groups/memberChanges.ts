@@ -7,6 +7,7 @@ import { convertToPlaceholder } from '@tallygrove/core/groups/placeholders';
 import { eq } from 'drizzle-orm';
 import { recordActivity } from '../activity/recordActivity.ts';
 import { expenses } from '../expenses/tables.ts';
+import { deleteClaim } from '../invitations/claims.ts';
 import { sendInvitationWithinLimit } from '../invitations/sendInvitation.ts';
 import { recurringSeries, seriesColumns } from '../recurring/tables.ts';
 import { getUserRow } from '../users/userQueries.ts';
@@ -106,6 +107,7 @@ export async function restorePerson(write: GroupWrite, personId: string): Promis
     await activateMember(write, person, userId);
   } else {
     assertBelowMemberLimit(write);
+    await deleteClaim(write.db, person);
     await updatePerson(write, { ...convertToPlaceholder(person), removedAt: null });
   }
   if (needsConsent) {

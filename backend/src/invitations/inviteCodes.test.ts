@@ -166,6 +166,17 @@ describe('one-time code', () => {
     expect((await requestJoin(cleo, code)).data.code).toBe('invite_code_used');
   });
 
+  it('claims a placeholder whose earlier claimant left', async () => {
+    const { ana, ben, cleo, groupId, bennyId, code } = await createFlat();
+    await requestJoin(ben, code, bennyId);
+    await requestRemoval(ben, groupId, bennyId);
+    await ana.http.post(`/groups/${groupId}/people/${bennyId}/restore`, {});
+
+    await requestJoin(cleo, await fetchInviteCode(ana, groupId, bennyId));
+
+    expect(await fetchPerson(ana, groupId, bennyId)).toMatchObject({ userId: cleo.user.id });
+  });
+
   it('stays valid when a member opens it', async () => {
     const { ana, ben, groupId, bennyId } = await createFlat();
     const code = await fetchInviteCode(ana, groupId, bennyId);
