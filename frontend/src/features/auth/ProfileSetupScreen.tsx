@@ -7,11 +7,11 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { getDeviceCurrency } from '../../i18n/deviceLocale';
 import { getCurrentLanguage } from '../../i18n/i18n';
-import { requestAndSync } from '../../session/requestAndSync';
 import { useSession, useSessionManager } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
+import { saveProfile } from '../account/saveProfile';
 import { AuthHeading, Wordmark } from './AuthHeading';
 
 export function ProfileSetupScreen(): ReactNode {
@@ -23,11 +23,7 @@ export function ProfileSetupScreen(): ReactNode {
   });
 
   const submitForm = handleSubmit((profile) =>
-    requestAndSync(session, {
-      method: 'PATCH',
-      url: '/me',
-      data: { ...profile, language: getCurrentLanguage() },
-    }),
+    saveProfile(session, { ...profile, language: getCurrentLanguage() }),
   );
   const submit = useAsyncAction(() => submitForm(), 'inline');
 

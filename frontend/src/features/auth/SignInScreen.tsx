@@ -11,6 +11,8 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { AuthHeading, Wordmark } from './AuthHeading';
+import { LegalLinks } from './LegalLinks';
+import { PasswordField } from './PasswordField';
 import { requestSignInCode } from './requestSignInCode';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
@@ -67,18 +69,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           onSubmitEditing={usesPassword ? () => setFocus('password') : submit.run}
         />
         {usesPassword && (
-          <FormTextField
+          <PasswordField
             control={control}
             name="password"
             rules={{ required: t('auth.passwordRequired') }}
             label={t('auth.password')}
-            secureTextEntry
             autoComplete="current-password"
-            autoCapitalize="none"
             returnKeyType="go"
             onSubmitEditing={submit.run}
           />
         )}
+      </Column>
+      <Column style={{ marginTop: 'auto' }}>
+        <LegalLinks />
       </Column>
     </Screen>
   );

@@ -25,14 +25,14 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
       await signIn({ email, code });
     } catch (error) {
       // After a network failure the same code can be sent again.
-      if (error instanceof ApiError) inputRef.current?.clear();
+      if (error instanceof ApiError) inputRef.current?.setValue('');
       throw error;
     }
   }, 'inline');
 
   const resend = useAsyncAction(async () => {
     await requestSignInCode(publicApi, email);
-    inputRef.current?.clear();
+    inputRef.current?.setValue('');
     showToast(t('auth.codeResent'));
   });
 

@@ -1,7 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { readSignInCode } from '@tallygrove/dev/testing/testControl';
 import { generateTestEmail } from '@tallygrove/dev/testing/testUser';
 import { screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { control, createUser } from '../../../testing/backend';
+import { createTestDevice } from '../../../testing/createTestDevice';
 import { fillField, launchApp, press, renderApp } from '../../../testing/renderApp';
 
 async function requestCode(email) {
@@ -66,6 +70,27 @@ it('stays on sign-in with the typed email when the server is unreachable', async
 
   expect(await screen.findByText(/Can’t reach Tallygrove/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
+});
+
+it('shows a retry message when the server does not answer within 15 seconds', async () => {
+  const unresponsiveServer = createServer((socket) => socket.unref());
+  await once(unresponsiveServer.listen(0, '127.0.0.1').unref(), 'listening');
+  const apiUrl = `http://127.0.0.1:${unresponsiveServer.address().port}`;
+  const sendRequest = axios.getAdapter('http');
+  const sendWithShortTimeout = jest.fn((config) => sendRequest({ ...config, timeout: 10 }));
+  const replacedAdapter = jest.replaceProperty(axios.defaults, 'adapter', sendWithShortTimeout);
+  launchApp(await createTestDevice(undefined, { apiUrl }));
+  await fillField('Email', 'ana@example.com');
+  replacedAdapter.restore();
+
+  await press('Email me a code');
+
+  expect(
+    await screen.findByText('That took too long. Check your connection and try again.'),
+  ).toBeOnTheScreen();
+  expect(sendWithShortTimeout).toHaveBeenCalledWith(
+    expect.objectContaining({ url: '/auth/code', timeout: 15_000 }),
+  );
 });
 
 it('opens with the stored groups when launched offline', async () => {

@@ -1,1 +1,7 @@
-export function usePushNotifications(): void {}
+import { useDeviceRegistration } from './useDeviceRegistration';
+import { useNotificationTaps } from './useNotificationTaps';
+
+export function usePushNotifications(): void {
+  useDeviceRegistration();
+  useNotificationTaps();
+}
