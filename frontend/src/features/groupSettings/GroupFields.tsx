@@ -32,6 +32,11 @@ export function GroupFields({
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   return (
     <>
+      <CoverField
+        group={{ type: typeField.value, coverUrl }}
+        value={form.coverChange}
+        onChange={form.setCoverChange}
+      />
       <FormTextField
         control={form.control}
         name="name"
@@ -44,11 +49,6 @@ export function GroupFields({
         returnKeyType="done"
       />
       <GroupTypeField value={typeField.value} onChange={typeField.onChange} />
-      <CoverField
-        group={{ type: typeField.value, coverUrl }}
-        value={form.coverChange}
-        onChange={form.setCoverChange}
-      />
       <DefaultCurrencyField form={form} />
     </>
   );

@@ -18,10 +18,10 @@ interface GroupTypeFieldProps {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: '22%',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderRadius: RADII.field,
     borderWidth: 1,

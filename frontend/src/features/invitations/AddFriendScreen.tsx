@@ -113,7 +113,12 @@ export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>): React
         onSubmitEditing={usesEmail ? () => setFocus('email') : submit.run}
       />
       {usesEmail && (
-        <InviteeEmailField control={control} name="email" onSubmitEditing={submit.run} />
+        <InviteeEmailField
+          control={control}
+          name="email"
+          label={t('invitations.addFriend.emailLabel')}
+          onSubmitEditing={submit.run}
+        />
       )}
       <RowGroup>
         <ListRow

@@ -32,6 +32,7 @@ export function EmailInvitationForm({ person }: { person: Person }): ReactNode {
       <InviteeEmailField
         control={control}
         name="email"
+        label={t('invitations.invite.email')}
         error={submit.errorMessage}
         onSubmitEditing={submit.run}
       />

@@ -15,6 +15,7 @@ import { requestAndSync } from '../../session/requestAndSync';
 import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
 import { useIsOffline } from '../../store/hooks';
+import { SPACING } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { Column, Row } from '../../ui/layout';
@@ -88,7 +89,7 @@ export function InviteCodeSection({
         }
         inviteCode={inviteCode}
       />
-      <Row wraps>
+      <Row wraps style={{ marginTop: SPACING.sm }}>
         <Button
           grows
           icon={Share2}

@@ -8,6 +8,7 @@ import { FormTextField } from '../../ui/FormTextField';
 interface InviteeEmailFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  label: string;
   error?: string;
   onSubmitEditing: () => void;
 }
@@ -31,7 +32,6 @@ export function InviteeEmailField<Values extends FieldValues>(
     <FormTextField
       {...props}
       rules={{ validate: validateEmail }}
-      label={t('invitations.email')}
       placeholder={t('invitations.emailPlaceholder')}
       inputMode="email"
       autoCapitalize="none"
