@@ -9,7 +9,7 @@ import { DomainError } from '@tallygrove/core/errors';
 import { sumBy } from '@tallygrove/core/money/sumBy';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { recordActivity } from '../activity/recordActivity.ts';
-import { getBatchRowCount } from '../bulk/getBatchRowCount.ts';
+import { getBatchRowCount } from '../bulk/batching.ts';
 import { insertBatch } from '../bulk/insertBatch.ts';
 import { buildRevisionRow } from '../expenses/revisions.ts';
 import { addToAbsoluteTotal } from '../expenses/saveExpense.ts';
