@@ -1,28 +1,42 @@
 import type { Money } from '@tallygrove/core/balances/calculateBalances';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
-import type { ColorName } from '../theme/tokens';
+import { type ColorName, MAX_CONTENT_WIDTH, SPACING, TEXT_STYLES } from '../theme/tokens';
 import { AppText, type AppTextProps } from '../ui/AppText';
 
-const styles = StyleSheet.create({ amount: { fontVariant: ['tabular-nums'] } });
+/** The average width of an amount's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.58;
+/** The page's and a card's padding, on both sides. */
+const HORIZONTAL_PADDING = 4 * SPACING.lg;
 
 export function getBalanceColor(balanceMinor: number): ColorName {
   if (balanceMinor === 0) return 'secondaryText';
   return balanceMinor > 0 ? 'positive' : 'negative';
 }
 
-/** An amount in full, with tabular digits. */
+/** An amount in full, with tabular digits. One that is wider than a card shrinks and stays on one line. */
 export function MoneyText({
   amountMinor,
   currency,
+  variant = 'rowTitle',
   style,
   ...textProps
 }: Money & AppTextProps): ReactNode {
-  const { formatMoney } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const text = useFormatters().formatMoney(amountMinor, currency);
+  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING;
+  const fittingFontSize = Math.floor(
+    availableWidth / (text.length * CHARACTER_WIDTH_EM * fontScale),
+  );
+  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, fittingFontSize);
   return (
-    <AppText variant="rowTitle" {...textProps} style={[styles.amount, style]}>
-      {formatMoney(amountMinor, currency)}
+    <AppText
+      {...textProps}
+      variant={variant}
+      style={[{ fontSize, fontVariant: ['tabular-nums'] }, style]}
+    >
+      {text}
     </AppText>
   );
 }

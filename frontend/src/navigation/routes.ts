@@ -41,6 +41,7 @@ export type SignedInParams = {
     fromPersonId?: string;
     toPersonId?: string;
     currency?: string;
+    paymentMethod?: string;
   };
   TransferExplanation: {
     groupId: string;
