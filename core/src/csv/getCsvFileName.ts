@@ -7,7 +7,8 @@ import { truncateText } from './truncateText.ts';
 const UNSAFE_CHARACTER_RUN =
   /[\s\p{Cc}\u200E\u200F\u202A-\u202E\u2066-\u2069<>:"/\\|?*#%[\]{}^`.-]+/gu;
 
-function getScopeName(groups: readonly CsvGroup[], scope: CsvScope): string | undefined {
+/** Returns the name of the group or friend. */
+export function getScopeName(groups: readonly CsvGroup[], scope: CsvScope): string | undefined {
   if (scope.type === 'everything') return undefined;
   if (scope.type === 'group')
     return groups.find(({ group }) => group.id === scope.groupId)?.group.name;

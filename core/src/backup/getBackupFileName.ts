@@ -1,0 +1,3 @@
+export function getBackupFileName(backupDate: string): string {
+  return `Tallygrove-backup-${backupDate}.json`;
+}
