@@ -1,0 +1,44 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { createUser } from '../../../testing/backend';
+import { press, renderApp } from '../../../testing/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// The library's own mock of the native download sends no request.
+jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, file, { headers }) => {
+  file.write((await axios.get(url, { headers, responseType: 'text' })).data);
+  return file;
+});
+
+it('shares the downloaded backup', async () => {
+  const ana = await createUser({ isPro: true });
+  await ana.addExpense(await ana.createGroup(), { description: 'Rent' });
+  await renderApp(ana, '/account');
+
+  await press(/Download a backup/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(await new File(uri).json()).toMatchObject({ expenses: [{ description: 'Rent' }] });
+});
+
+it('says that a backup needs a connection while offline', async () => {
+  const device = await renderApp(await createUser({ isPro: true }), '/account');
+  await screen.findByText('Download a backup');
+
+  device.setOffline(true);
+
+  expect(await screen.findByText('You’re offline. A backup needs a connection.')).toBeOnTheScreen();
+});
+
+it('shows an error when the download fails', async () => {
+  jest.mocked(File.downloadFileAsync).mockRejectedValueOnce(new Error('connection reset'));
+  await renderApp(await createUser({ isPro: true }), '/account');
+
+  await press(/Download a backup/);
+
+  expect(await screen.findByText(/Can’t reach Tallygrove/)).toBeOnTheScreen();
+});

@@ -1,0 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import type { PickedFile } from './fileTypes';
+
+/** Offers every type, because file providers disagree on MIME types. Returns null on cancel. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+}

@@ -1,0 +1,38 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { NetworkError } from '../api/errors';
+import { throwStorageError } from '../sync/StorageError';
+import type { GeneratedFile, RemoteFile } from './fileTypes';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+/** Writes bytes, so that no native string conversion can drop a leading byte-order mark. */
+function writeText(file: File, text: string, append: boolean): void {
+  try {
+    file.write(new TextEncoder().encode(text), { append });
+  } catch (error) {
+    throwStorageError(error);
+  }
+}
+
+/** The file stays in the cache directory, because the receiving app can read it later. */
+export async function shareGeneratedFile({ name, type, chunks }: GeneratedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  let isStarted = false;
+  for (const chunk of chunks) {
+    writeText(file, chunk, isStarted);
+    isStarted = true;
+    await yieldToEventLoop();
+  }
+  await shareAsync(file.uri, { ...type, dialogTitle: name });
+}
+
+/** Downloads straight to disk, so the file's size does not affect the app's memory. */
+export async function shareRemoteFile({ name, type, url, headers }: RemoteFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  try {
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+  } catch (error) {
+    throw new NetworkError('unreachable', `download of ${url} failed: ${String(error)}`);
+  }
+  await shareAsync(file.uri, { ...type, dialogTitle: name });
+}
