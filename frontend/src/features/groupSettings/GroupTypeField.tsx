@@ -15,6 +15,12 @@ interface GroupTypeFieldProps {
   onChange: (type: GroupType) => void;
 }
 
+interface GroupTypeTileProps {
+  type: GroupType;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
@@ -31,30 +37,38 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
 
-export function GroupTypeField({ value, onChange }: GroupTypeFieldProps): ReactNode {
+function GroupTypeTile({ type, isSelected, onPress }: GroupTypeTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <Icon icon={GROUP_TYPE_ICONS[type]} size={22} color={color} />
+      <AppText variant="chip" color={color}>
+        {t(`shared.groupTypes.${type}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function GroupTypeField({ value, onChange }: GroupTypeFieldProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Field label={t('groupSettings.type')}>
       <Row wraps align="stretch" role="radiogroup" aria-label={t('groupSettings.type')}>
-        {GROUP_TYPES.map((type) => {
-          const isSelected = type === value;
-          const color = isSelected ? 'onPrimary' : 'text';
-          return (
-            <Touchable
-              key={type}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(type)}
-              style={[styles.tile, isSelected && styles.selected]}
-            >
-              <Icon icon={GROUP_TYPE_ICONS[type]} size={22} color={color} />
-              <AppText variant="chip" color={color}>
-                {t(`shared.groupTypes.${type}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {GROUP_TYPES.map((type) => (
+          <GroupTypeTile
+            key={type}
+            type={type}
+            isSelected={type === value}
+            onPress={() => onChange(type)}
+          />
+        ))}
       </Row>
     </Field>
   );
