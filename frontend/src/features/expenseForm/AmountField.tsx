@@ -21,6 +21,7 @@ export function AmountField({ entry }: { entry: EntryFormState }): ReactNode {
     name: 'amountText',
     rules: { validate: (text, { currency }) => validatePositiveAmount(text, currency) },
   });
+  const isRefund = entry.kind === 'expense' && draft.isRefund;
   const amount = parseAmountInput(field.value, draft.currency);
   const showsError =
     form.formState.isSubmitted || (!amount.ok && IMMEDIATE_ERROR_CODES.includes(amount.errorCode));
@@ -28,7 +29,7 @@ export function AmountField({ entry }: { entry: EntryFormState }): ReactNode {
   return (
     <AmountCard
       ref={field.ref}
-      label={t('expenseForm.amount')}
+      label={t(isRefund ? 'expenseForm.refundAmount' : 'expenseForm.amount')}
       value={field.value}
       onChangeText={field.onChange}
       currency={draft.currency}

@@ -55,7 +55,7 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
       }
     >
       <Column gap="md">
-        <EntryHeader entry={entry} onPressTarget={targetSheet.open} />
+        <EntryHeader entry={entry} onChooseTarget={targetSheet.open} />
         {kind === 'iou' && <IouFields entry={entry} onChooseTarget={targetSheet.open} />}
         <AmountField entry={entry} />
         <Column gap="sm">
@@ -83,6 +83,7 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
       />
       {view && <EntryReceiptField entry={entry} onChangeUploading={setIsUploading} />}
       <TargetSheet
+        kind={kind}
         isOpen={targetSheet.isOpen}
         onClose={targetSheet.close}
         selectedGroupId={view?.group.id}

@@ -1,16 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getGroupTitle } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADII, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Segments } from '../../ui/Segments';
+import { SelectField } from '../../ui/SelectField';
 import { Touchable } from '../../ui/Touchable';
 import type { EntryFormState } from './useEntryForm';
 
@@ -19,64 +20,82 @@ const ENTRY_KINDS = ['expense', 'iou'] as const;
 const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 130,
     minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'center',
     borderRadius: RADII.field,
   },
-  title: { flexShrink: 1 },
 });
 
-function TargetImage({ view }: { view: GroupView | undefined }): ReactNode {
-  if (view && !view.group.isPrivatePair) return <GroupThumbnail group={view.group} size={40} />;
-  return <PersonAvatar person={view?.people.find(({ id }) => id !== view.me.id)} />;
+function TargetSummary({ view, isEditable }: { view: GroupView; isEditable: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      {view.group.isPrivatePair ? (
+        <PersonAvatar person={view.people.find(({ id }) => id !== view.me.id)} />
+      ) : (
+        <GroupThumbnail group={view.group} size={40} />
+      )}
+      <Column grows>
+        <Row gap="xs">
+          <AppText variant="caption" color="secondaryText">
+            {t('expenseForm.target.label')}
+          </AppText>
+          {isEditable && <Icon icon={ChevronDown} size={16} color="secondaryText" />}
+        </Row>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {getGroupTitle(view)}
+        </AppText>
+      </Column>
+    </Row>
+  );
 }
 
 /** Whom the entry is shared with, and its kind. An edit can change neither. */
 export function EntryHeader({
   entry,
-  onPressTarget,
+  onChooseTarget,
 }: {
   entry: EntryFormState;
-  onPressTarget: () => void;
+  onChooseTarget: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const view = entry.target?.view;
-  const title = view ? getGroupTitle(view) : t('expenseForm.target.none');
-  const summary = (
-    <>
-      <TargetImage view={view} />
-      <View style={styles.title}>
-        <AppText variant="caption" color="secondaryText">
-          {t('expenseForm.target.label')}
-        </AppText>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {title}
-        </AppText>
-      </View>
-    </>
+  const label = t('expenseForm.target.label');
+  const kindSegments = (
+    <Segments
+      label={t('expenseForm.kind')}
+      options={ENTRY_KINDS.map((value) => ({ value, label: t(`shared.kinds.${value}`) }))}
+      value={entry.kind}
+      onChange={entry.changeKind}
+    />
   );
-  if (entry.source.edited) return <Row>{summary}</Row>;
 
+  if (!view) {
+    return (
+      <Column gap="md">
+        {kindSegments}
+        {entry.kind === 'expense' && (
+          <SelectField
+            label={label}
+            valueText={t('expenseForm.target.none')}
+            onPress={onChooseTarget}
+          />
+        )}
+      </Column>
+    );
+  }
+  if (entry.source.edited) return <TargetSummary view={view} isEditable={false} />;
   return (
     <Row wraps>
       <Touchable
-        aria-label={`${t('expenseForm.target.label')}: ${title}`}
-        onPress={onPressTarget}
+        aria-label={`${label}: ${getGroupTitle(view)}`}
+        onPress={onChooseTarget}
         style={styles.target}
       >
-        {summary}
-        <Icon icon={ChevronDown} size={18} color="secondaryText" />
+        <TargetSummary view={view} isEditable />
       </Touchable>
-      <Segments
-        label={t('expenseForm.kind')}
-        options={ENTRY_KINDS.map((value) => ({ value, label: t(`shared.kinds.${value}`) }))}
-        value={entry.kind}
-        onChange={entry.changeKind}
-      />
+      {kindSegments}
     </Row>
   );
 }

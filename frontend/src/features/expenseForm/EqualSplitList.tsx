@@ -1,49 +1,19 @@
-import type { Person } from '@tallygrove/core/api/groupSchemas';
-import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
-import { memo, type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { ChoiceRow } from '../../ui/ChoiceRow';
 import { Row } from '../../ui/layout';
-import { PersonAmountsContext, PersonAmountText } from './PersonAmountText';
+import { EqualSplitRow } from './EqualSplitRow';
+import { PersonAmountsContext } from './PersonAmountText';
 import type { EntryFormState } from './useEntryForm';
 
 /** A longer list starts collapsed, so that the form opens quickly and its end stays in reach. */
 const MAX_EXPANDED_ROW_COUNT = 15;
 const COLLAPSED_ROW_COUNT = 8;
 const MIN_TOGGLE_ALL_ROW_COUNT = 5;
-
-interface EqualSplitRowProps {
-  person: Person;
-  name: string;
-  isIncluded: boolean;
-  onToggle: (personId: string) => void;
-}
-
-const EqualSplitRow = memo(function EqualSplitRow({
-  person,
-  name,
-  isIncluded,
-  onToggle,
-}: EqualSplitRowProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ChoiceRow
-      role="checkbox"
-      title={name}
-      subtitle={isActivePerson(person) ? undefined : t('expenseForm.removedPerson.label')}
-      leading={<PersonAvatar person={person} size={32} />}
-      trailing={isIncluded && <PersonAmountText personId={person.id} variant="rowTitle" />}
-      isSelected={isIncluded}
-      onPress={() => onToggle(person.id)}
-    />
-  );
-});
 
 export function EqualSplitList({
   entry,
@@ -57,8 +27,7 @@ export function EqualSplitList({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && people.length > MAX_EXPANDED_ROW_COUNT;
-  const includedCount = amountsMinor.size;
-  const includesEveryone = includedCount === people.length;
+  const includesEveryone = amountsMinor.size === people.length;
 
   const togglePerson = useCallback(
     (personId: string) =>
@@ -72,13 +41,14 @@ export function EqualSplitList({
 
   return (
     <PersonAmountsContext value={{ amountsMinor, currency: draft.currency }}>
-      <Row justify="space-between">
-        <AppText aria-live="polite" variant="caption" color="secondaryText">
-          {includedCount === 0
-            ? t('expenseForm.split.nobodyHint')
-            : t('expenseForm.split.equalHint', { count: includedCount })}
-        </AppText>
-        {people.length >= MIN_TOGGLE_ALL_ROW_COUNT && (
+      {people.length >= MIN_TOGGLE_ALL_ROW_COUNT && (
+        <Row wraps justify="space-between">
+          <AppText aria-live="polite" variant="chip" color="secondaryText">
+            {t('expenseForm.split.includedCount', {
+              included: amountsMinor.size,
+              total: people.length,
+            })}
+          </AppText>
           <Chip
             label={t(
               includesEveryone ? 'expenseForm.split.selectNone' : 'expenseForm.split.selectAll',
@@ -87,8 +57,8 @@ export function EqualSplitList({
               updateDraft({ includedIds: includesEveryone ? [] : [...context.personIds] })
             }
           />
-        )}
-      </Row>
+        </Row>
+      )}
       {(isCollapsed ? people.slice(0, COLLAPSED_ROW_COUNT) : people).map((person) => (
         <EqualSplitRow
           key={person.id}

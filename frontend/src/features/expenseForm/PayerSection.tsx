@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useCallback } from 'react';
@@ -12,7 +11,6 @@ import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { RowGroup } from '../../ui/RowGroup';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { useSheetState } from '../../ui/useSheetState';
 import { listPersonOptions } from './listPersonOptions';
 import { PersonValueList } from './PersonValueList';
@@ -45,7 +43,7 @@ export function PayerSection({
   const payerSummary = singlePayerId && (
     <Row style={{ maxWidth: '100%' }}>
       <PersonAvatar person={view.peopleById.get(singlePayerId)} size={28} />
-      <AppText variant="strong" numberOfLines={2}>
+      <AppText variant="strong" numberOfLines={1}>
         {getPersonLabel(view, singlePayerId)}
       </AppText>
     </Row>
@@ -53,13 +51,6 @@ export function PayerSection({
   return (
     <Column gap="sm">
       <RowGroup>
-        <SwitchRow
-          icon={Undo2}
-          label={t('expenseForm.payers.refund')}
-          subtitle={draft.isRefund ? t('expenseForm.payers.refundHint') : undefined}
-          value={draft.isRefund}
-          onChange={(isRefund) => updateDraft({ isRefund })}
-        />
         <ListRow
           icon={Wallet}
           title={label}

@@ -8,7 +8,7 @@ import { FONT_FAMILIES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { BareInput } from '../../ui/BareInput';
 import { FieldError, useFieldStyles } from '../../ui/Field';
-import { Column, Row, SplitRow } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { PersonAmountText } from './PersonAmountText';
 
 const CHARACTER_WIDTH = 10;
@@ -29,7 +29,8 @@ interface PersonValueRowProps {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  person: { gap: 12 },
+  person: { flexGrow: 1, flexShrink: 1, gap: 12 },
+  name: { flexShrink: 1 },
   frame: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
@@ -94,10 +95,10 @@ export const PersonValueRow = memo(function PersonValueRow({
   );
   return (
     <Column gap="xs" style={styles.row}>
-      <SplitRow trailing={field}>
+      <Row wraps justify="flex-end">
         <Row style={styles.person}>
           <PersonAvatar person={person} size={32} />
-          <Column grows>
+          <Column style={styles.name}>
             <AppText variant="strong">{name}</AppText>
             {!isActivePerson(person) && (
               <AppText variant="caption" color="secondaryText">
@@ -107,7 +108,8 @@ export const PersonValueRow = memo(function PersonValueRow({
             <PersonAmountText personId={person.id} variant="caption" color="secondaryText" />
           </Column>
         </Row>
-      </SplitRow>
+        {field}
+      </Row>
       <FieldError message={error} />
     </Column>
   );

@@ -54,7 +54,7 @@ function TypedSplitList({
 
 export function SplitSection({ entry, view }: SplitSectionProps): ReactNode {
   const { source, evaluation, updateDraft } = entry;
-  const { splitMode, setsDefaultSplit } = entry.draft;
+  const { splitMode, setsDefaultSplit, isRefund } = entry.draft;
   const { t } = useTranslation();
   const defaultSplit = useMemo(
     () => resolveDefaultSplit(view.group.defaultSplit, view.people),
@@ -78,16 +78,22 @@ export function SplitSection({ entry, view }: SplitSectionProps): ReactNode {
       ) : (
         <TypedSplitList entry={entry} view={view} mode={splitMode} />
       )}
-      {splitMode !== 'exact' && (differsFromDefault || setsDefaultSplit) && (
-        <RowGroup>
+      <RowGroup>
+        {splitMode !== 'exact' && (differsFromDefault || setsDefaultSplit) && (
           <SwitchRow
             label={t('expenseForm.split.setDefault')}
             subtitle={t('expenseForm.split.setDefaultHint')}
             value={setsDefaultSplit}
             onChange={(isOn) => updateDraft({ setsDefaultSplit: isOn })}
           />
-        </RowGroup>
-      )}
+        )}
+        <SwitchRow
+          label={t('expenseForm.refund')}
+          subtitle={t('expenseForm.refundHint')}
+          value={isRefund}
+          onChange={(isOn) => updateDraft({ isRefund: isOn })}
+        />
+      </RowGroup>
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import type { EntryKind } from '@tallygrove/core/expenses/draft/draftTypes';
 import { LIMITS } from '@tallygrove/core/limits';
 import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -24,12 +25,15 @@ import { validateText } from './validateText';
 const MAX_SECTION_ROW_COUNT = 30;
 
 interface TargetSelection {
+  /** An expense lists groups first, and an IOU friends. */
+  kind: EntryKind;
   selectedGroupId: string | undefined;
   onSelect: (target: EntryTarget) => void;
 }
 
 function TargetList({
   query,
+  kind,
   selectedGroupId,
   onSelect,
 }: TargetSelection & { query: string }): ReactNode {
@@ -45,24 +49,26 @@ function TargetList({
   );
   const friends = useAppState(selectFriends).filter(({ person }) => isMatch(person.name));
 
+  const groupSection = views.length > 0 && (
+    <Section title={t('expenseForm.target.groups')}>
+      {views.slice(0, MAX_SECTION_ROW_COUNT).map((view) => (
+        <ChoiceRow
+          key={view.group.id}
+          title={view.group.name}
+          leading={<GroupThumbnail group={view.group} size={36} />}
+          isSelected={view.group.id === selectedGroupId}
+          onPress={() => onSelect({ view })}
+        />
+      ))}
+    </Section>
+  );
+
   return (
     <Column gap="lg">
       {name === '' && friends.length === 0 && (
         <Notice icon={UserRoundPlus} message={t('expenseForm.target.emptyHint')} />
       )}
-      {views.length > 0 && (
-        <Section title={t('expenseForm.target.groups')}>
-          {views.slice(0, MAX_SECTION_ROW_COUNT).map((view) => (
-            <ChoiceRow
-              key={view.group.id}
-              title={view.group.name}
-              leading={<GroupThumbnail group={view.group} size={36} />}
-              isSelected={view.group.id === selectedGroupId}
-              onPress={() => onSelect({ view })}
-            />
-          ))}
-        </Section>
-      )}
+      {kind === 'expense' && groupSection}
       {friends.length > 0 && (
         <Section title={t('expenseForm.target.friends')}>
           {friends.slice(0, MAX_SECTION_ROW_COUNT).map((friend) => (
@@ -78,6 +84,7 @@ function TargetList({
           ))}
         </Section>
       )}
+      {kind === 'iou' && groupSection}
       {name !== '' && !validateText(name, LIMITS.nameLength) && (
         <Section title={t('expenseForm.target.newPerson')}>
           <ListRow
@@ -100,6 +107,7 @@ function TargetList({
 export function TargetSheet({
   isOpen,
   onClose,
+  kind,
   selectedGroupId,
   onSelect,
 }: TargetSelection & { isOpen: boolean; onClose: () => void }): ReactNode {
@@ -138,7 +146,12 @@ export function TargetSheet({
       isTall
       header={searchField}
     >
-      <TargetList query={query} selectedGroupId={selectedGroupId} onSelect={selectTarget} />
+      <TargetList
+        query={query}
+        kind={kind}
+        selectedGroupId={selectedGroupId}
+        onSelect={selectTarget}
+      />
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ import type { EntryTarget } from './entryTarget';
 import type { EntrySource } from './resolveEntrySource';
 
 export interface SaveRequest {
-  source: EntrySource;
+  source: Pick<EntrySource, 'edited' | 'refused'>;
   target: EntryTarget;
   expenseId: string;
   content: ExpenseContent;

@@ -75,7 +75,7 @@ export function useEntryForm(source: EntrySource): EntryFormState {
   const { defaultCurrency } = useUser();
   const activeViews = useAppState(selectActiveGroups);
   const [locale] = useState(getInputLocale);
-  const [kind, changeKind] = useState(source.kind);
+  const [kind, setKind] = useState(source.kind);
   const [chosenTarget, setChosenTarget] = useState(source.target);
   const view = useGroup(chosenTarget?.view.group.id) ?? chosenTarget?.view;
 
@@ -90,6 +90,12 @@ export function useEntryForm(source: EntrySource): EntryFormState {
       }),
     [getValues, setValues],
   );
+
+  function changeKind(nextKind: EntryKind): void {
+    setKind(nextKind);
+    // Only an expense requires a description.
+    form.clearErrors('description');
+  }
 
   function changeTarget(target: EntryTarget): void {
     const keepsCurrency =

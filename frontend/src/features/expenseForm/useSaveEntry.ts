@@ -9,7 +9,6 @@ import { useRef } from 'react';
 import { type AsyncAction, useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useServices, useSession } from '../../session/SessionContext';
-import type { EntryTarget } from './entryTarget';
 import { saveWithMemberRestore } from './saveWithMemberRestore';
 import type { EntryFormState } from './useEntryForm';
 
@@ -20,11 +19,12 @@ interface SaveOptions {
 }
 
 /** Returns undefined for an edit to a running series, whose scope only the user knows. */
-function getImpliedScope(
-  { source: { edited }, draft }: EntryFormState,
-  { view }: EntryTarget,
-): SeriesScope | undefined {
-  const activeRecurrence = edited ? getActiveRecurrence(edited, view.series) : 'none';
+function getImpliedScope({ source, draft }: EntryFormState): SeriesScope | undefined {
+  // The series as the form showed it, so that another member's later change is not undone.
+  const openedSeries = source.target?.view.series ?? [];
+  const activeRecurrence = source.edited
+    ? getActiveRecurrence(source.edited, openedSeries)
+    : 'none';
   if (draft.recurrence !== activeRecurrence) return 'future';
   return activeRecurrence === 'none' ? 'single' : undefined;
 }
@@ -68,7 +68,7 @@ export function useSaveEntry(
   async function saveValidForm(chosenScope: SeriesScope | undefined): Promise<void> {
     if (!target) return onMissingTarget();
     if (entry.kind === 'iou' && !getIouParties(entry.draft)) return;
-    const seriesScope = chosenScope ?? getImpliedScope(entry, target);
+    const seriesScope = chosenScope ?? getImpliedScope(entry);
     if (!seriesScope) return onMissingSeriesScope();
 
     const expenseId = source.edited?.id ?? source.refused?.expenseId ?? generateId();
