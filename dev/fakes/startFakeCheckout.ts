@@ -7,7 +7,7 @@ import {
   type PaymentProvider,
 } from '@tallygrove/backend/payments/paymentProvider';
 import fastify from 'fastify';
-import { Webhook } from 'standardwebhooks';
+import { Webhook, type WebhookUnbrandedRequiredHeaders } from 'standardwebhooks';
 import { uuidv7 } from 'uuidv7';
 import { renderCheckoutPage } from './renderCheckoutPage.ts';
 
@@ -45,13 +45,16 @@ export async function startFakeCheckout({
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
 
-  app.post<{ Body: string; Headers: Record<string, string> }>('/checkouts', async (request) => {
-    // Only the backend has the secret, so a verified body has its type.
-    const checkout = new Webhook(secret).verify(request.body, request.headers) as CheckoutRequest;
-    checkoutsById.set(checkout.paymentId, checkout);
-    const origin = `http://${getPageHostname(host)}:${request.socket.localPort}`;
-    return { checkoutUrl: `${origin}/checkouts/${checkout.paymentId}` };
-  });
+  app.post<{ Body: string; Headers: WebhookUnbrandedRequiredHeaders }>(
+    '/checkouts',
+    async (request) => {
+      // Only the backend has the secret, so a verified body has its type.
+      const checkout = new Webhook(secret).verify(request.body, request.headers) as CheckoutRequest;
+      checkoutsById.set(checkout.paymentId, checkout);
+      const origin = `http://${getPageHostname(host)}:${request.socket.localPort}`;
+      return { checkoutUrl: `${origin}/checkouts/${checkout.paymentId}` };
+    },
+  );
 
   app.get<{ Params: { id: string } }>('/checkouts/:id', async ({ params }, reply) => {
     const checkout = checkoutsById.get(params.id);

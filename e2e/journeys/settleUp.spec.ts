@@ -135,3 +135,23 @@ test('a cancelled checkout leaves the debt', async ({ openApp, server }) => {
     page.getByRole('button', { name: 'Record payment: You pay Cat $10.00' }),
   ).toBeVisible();
 });
+
+test('the Online method is omitted when the server has no payment provider', async ({
+  openApp,
+  server,
+}) => {
+  const { ana, settlePath } = await createDebtChain(server);
+  const page = await openApp(ana, settlePath);
+  const { data: serverInfo } = await ana.http.get('/server-info');
+  await page.route('**/server-info', (route) =>
+    route.fulfill({ json: { ...serverInfo, hasOnlinePayments: false } }),
+  );
+  const serverInfoResponse = page.waitForResponse('**/server-info');
+  await page.reload();
+
+  await openPaymentForm(page, 'You pay Cat $10.00');
+  await serverInfoResponse;
+  await page.getByRole('radio', { name: 'Other' }).click();
+
+  await expect(page.getByRole('radio')).toHaveText(['Cash', 'Other']);
+});

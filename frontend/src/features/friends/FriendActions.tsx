@@ -1,34 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Download from 'lucide-react-native/icons/download';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { useSheetState } from '../../ui/useSheetState';
 import { ExportSheet } from '../csv/ExportSheet';
 import type { FriendView } from './useFriend';
 
-export function FriendActions({ friend }: { friend: FriendView }): ReactNode {
+interface FriendActionsProps extends Pick<ScreenProps<'FriendDetail'>, 'navigation'> {
+  friend: FriendView;
+}
+
+/** The buttons below the balance card, and Export and Settings in the navigation header. */
+export function FriendActions({ friend, navigation }: FriendActionsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const exportSheet = useSheetState();
+  const { isOpen: isExportOpen, open: openExport, close: closeExport } = useSheetState();
   const { friendId, person } = friend;
   // The private pair is first, when there is one.
   const [{ group, friendPersonId }] = friend.lines;
+  const { id: groupId, isPrivatePair } = group;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Row gap="xs">
+          <IconButton icon={Download} label={t('friends.export')} onPress={openExport} />
+          {isPrivatePair && (
+            <IconButton
+              icon={Settings}
+              label={t('friends.settings')}
+              onPress={() => navigation.navigate('GroupSettings', { groupId })}
+            />
+          )}
+        </Row>
+      ),
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, groupId, isPrivatePair, openExport, t]);
 
   return (
     <Column gap="sm">
-      <Button
-        icon={Plus}
-        label={t('friends.addExpense')}
-        onPress={() => navigation.navigate('ExpenseForm', { friendId })}
-      />
+      <Row wraps>
+        <Button
+          grows
+          icon={Plus}
+          label={t('friends.addExpense')}
+          onPress={() => navigation.navigate('ExpenseForm', { friendId })}
+        />
+        {person.userId === null && (
+          <Button
+            grows
+            variant="bordered"
+            icon={UserRoundPlus}
+            label={t('friends.invite')}
+            onPress={() => navigation.navigate('Invite', { groupId, personId: friendPersonId })}
+          />
+        )}
+      </Row>
       <Row wraps>
         <Button
           grows
@@ -45,29 +80,10 @@ export function FriendActions({ friend }: { friend: FriendView }): ReactNode {
           onPress={() => navigation.navigate('FriendSettleUp', { friendId })}
         />
       </Row>
-      <Row wraps style={{ rowGap: 0 }}>
-        {person.userId === null && (
-          <Chip
-            icon={UserRoundPlus}
-            label={t('friends.invite')}
-            onPress={() =>
-              navigation.navigate('Invite', { groupId: group.id, personId: friendPersonId })
-            }
-          />
-        )}
-        <Chip icon={Download} label={t('friends.export')} onPress={exportSheet.open} />
-        {group.isPrivatePair && (
-          <Chip
-            icon={Settings}
-            label={t('friends.settings')}
-            onPress={() => navigation.navigate('GroupSettings', { groupId: group.id })}
-          />
-        )}
-      </Row>
       <ExportSheet
         scope={{ type: 'friend', friendId }}
-        isOpen={exportSheet.isOpen}
-        onClose={exportSheet.close}
+        isOpen={isExportOpen}
+        onClose={closeExport}
       />
     </Column>
   );

@@ -47,7 +47,7 @@ export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDet
       {friend.lines.map(({ view, group, friendPersonId }) => (
         <PendingPaymentNotices key={group.id} view={view} toPersonId={friendPersonId} />
       ))}
-      <FriendActions friend={friend} />
+      <FriendActions friend={friend} navigation={navigation} />
       <Section title={t('friends.byGroup')}>
         <RowGroup>
           {friend.lines.map((line) => (

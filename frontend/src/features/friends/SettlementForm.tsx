@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { TextField } from '../../ui/TextField';
+import { validateText } from '../expenseForm/validateText';
 import { FullAmountHint } from '../payments/FullAmountHint';
 import { PaymentDetailsCard } from '../payments/PaymentDetailsCard';
 import { PaymentFooter } from '../payments/PaymentFooter';
@@ -53,11 +54,6 @@ export function SettlementForm({
   );
   const saveLabel = fullMinor === 0 ? t('friends.settlement.clear') : undefined;
 
-  function selectCurrency(code: string): void {
-    form.resetField('amountText');
-    onChangeCurrency(code);
-  }
-
   return (
     <Screen
       gap="md"
@@ -68,7 +64,7 @@ export function SettlementForm({
           label={t('shared.currency.label')}
           options={currencies.map((code) => ({ value: code, label: code }))}
           value={currency}
-          onChange={selectCurrency}
+          onChange={onChangeCurrency}
         />
       )}
       {fullMinor === 0 ? (
@@ -131,7 +127,7 @@ export function SettlementForm({
         name="notes"
         label={t('payments.notes')}
         placeholder={t('payments.notesPlaceholder')}
-        maxLength={LIMITS.notesLength}
+        rules={{ validate: (text) => validateText(text, LIMITS.notesLength) }}
         returnKeyType="done"
       />
     </Screen>

@@ -7,7 +7,7 @@ import { AppText } from '../../ui/AppText';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { DuplicateWarning } from '../payments/PaymentWarnings';
-import { describeParties } from '../settleUp/transferText';
+import { describePayment } from '../settleUp/transferText';
 import { SharedGroupRow } from './SharedGroupRow';
 import type { FriendView } from './useFriend';
 
@@ -41,7 +41,7 @@ export function SettlementPreview({
             <SharedGroupRow
               key={view.group.id}
               group={view.group}
-              subtitle={describeParties(view, 'pays', transfer)}
+              subtitle={describePayment(view, transfer)}
               trailing={<MoneyText amountMinor={content.amountMinor} currency={content.currency} />}
             />
           ))}

@@ -5,6 +5,7 @@ import {
   buildFriendSettlement,
   type GroupPayment,
 } from '@tallygrove/core/friends/buildFriendSettlement';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type AsyncAction, useAsyncAction } from '../../components/useAsyncAction';
@@ -54,7 +55,8 @@ export function useSettlementForm(
   const form = useForm<SettlementValues>({
     defaultValues: { amountText: null, date: getToday(), paymentMethod: 'cash', notes: '' },
   });
-  const { allowRemoval } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { allowRemoval } = useDiscardGuard(isDirty);
   const values = form.watch();
   const { currency } = balance;
   const fullMinor = Math.abs(balance.amountMinor);
@@ -68,6 +70,10 @@ export function useSettlementForm(
     values.paymentMethod,
     balance.amountMinor < 0 && openLines.length === 1,
   );
+
+  // An amount typed for one currency's balance must not apply to another's.
+  const { resetField } = form;
+  useEffect(() => resetField('amountText'), [resetField, currency]);
 
   function validateAmount(typedText: string | null): string | undefined {
     if (fullMinor === 0) return undefined;
@@ -110,7 +116,10 @@ export function useSettlementForm(
     allowRemoval();
     navigation.goBack();
   });
-  const submit = useAsyncAction(() => submitForm(), 'inline');
+  // The button stays tappable during the closing transition.
+  const submit = useAsyncAction(async () => {
+    if (!isSubmitSuccessful) await submitForm();
+  }, 'inline');
 
   return { form, amountText, validateAmount, method, methods, payments, submit };
 }

@@ -24,7 +24,13 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>): 
 
   const canRetry = status === 'failed' && isPayer;
   const openPaymentForm = (): void =>
-    navigation.replace('PaymentForm', { groupId, fromPersonId, toPersonId, currency });
+    navigation.replace('PaymentForm', {
+      groupId,
+      fromPersonId,
+      toPersonId,
+      currency,
+      paymentMethod: 'online',
+    });
   const footer = (
     <>
       {canRetry && <Button isLarge label={t('shared.retry')} onPress={openPaymentForm} />}

@@ -46,6 +46,7 @@ export function CheckoutStatus({
           view={view}
           transfer={getPaymentTransfer(expense)}
           currency={expense.currency}
+          amountColor="text"
         />
       </Card>
     </>

@@ -20,6 +20,7 @@ import { Column, Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { Touchable } from '../../ui/Touchable';
 import { useSheetState } from '../../ui/useSheetState';
+import { listPersonOptions } from '../expenseForm/listPersonOptions';
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: SPACING.xs },
@@ -45,11 +46,7 @@ function PersonSelect({ view, label, personId, onSelect }: PersonSelectProps): R
   const styles = useStyles();
   const sheet = useSheetState();
   const name = personId ? getPersonLabel(view, personId) : t('payments.choosePerson');
-  const options = view.people.filter(isActivePerson).map((person) => ({
-    value: person.id,
-    label: getPersonLabel(view, person.id),
-    leading: <PersonAvatar person={person} size={32} />,
-  }));
+  const options = listPersonOptions(view, view.people.filter(isActivePerson));
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tallygrove/core/limits';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountCard } from '../../components/AmountCard';
@@ -14,6 +14,7 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
+import { validateText } from '../expenseForm/validateText';
 import { FullAmountHint } from './FullAmountHint';
 import { PartiesField } from './PartiesField';
 import { PaymentDetailsCard } from './PaymentDetailsCard';
@@ -31,12 +32,13 @@ interface PaymentFormProps extends Pick<ScreenProps<'PaymentForm'>, 'navigation'
 
 export function PaymentForm({ view, target, navigation }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
-  const { engine } = useSession();
+  const session = useSession();
   const startCheckout = useStartCheckout();
   const { control, handleSubmit, watch, formState } = useForm({
     defaultValues: target.initialValues,
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const { isDirty, isSubmitting } = formState;
+  const [isSaved, setIsSaved] = useState(false);
   const { allowRemoval } = useDiscardGuard(isDirty);
   const { field: currencyField } = useController({
     control,
@@ -54,22 +56,31 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
   );
   const content = toPaymentContent({ ...values, paymentMethod: method });
   // The store has the saved payment before the screen closes, and the hints would refer to it.
-  const showsHints = !isSubmitting && !isSubmitSuccessful;
+  const showsHints = !isSubmitting && !isSaved;
 
   const submitForm = handleSubmit(async () => {
     if (!content) throw new Error('validated payment form values must have content');
     if (method === 'online') {
       const expenseId = await startCheckout(view.group.id, content);
+      setIsSaved(true);
       allowRemoval();
       navigation.replace('Checkout', { expenseId });
       return;
     }
-    await savePayment(engine, view, target, content);
+    if (editedPaymentId && !target.queueEntryId && !isDirty) {
+      navigation.goBack();
+      return;
+    }
+    if (!(await savePayment(session, view, target, content))) return;
     showToast(t(editedPaymentId ? 'payments.updated' : 'payments.recorded'));
+    setIsSaved(true);
     allowRemoval();
     navigation.goBack();
   });
-  const submit = useAsyncAction(() => submitForm(), 'inline');
+  // The button stays tappable during the closing transition.
+  const submit = useAsyncAction(async () => {
+    if (!isSaved) await submitForm();
+  }, 'inline');
 
   return (
     <Screen gap="md" footer={<PaymentFooter method={method} submit={submit} />}>
@@ -87,7 +98,6 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
             onChangeCurrency={currencyField.onChange}
             error={fieldState.error?.message}
             autoFocus={target.initialValues.amountText === ''}
-            selectTextOnFocus
             returnKeyType="done"
           >
             {showsHints && !editedPaymentId && (
@@ -144,7 +154,7 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
         name="notes"
         label={t('payments.notes')}
         placeholder={t('payments.notesPlaceholder')}
-        maxLength={LIMITS.notesLength}
+        rules={{ validate: (text) => validateText(text, LIMITS.notesLength) }}
         returnKeyType="done"
       />
     </Screen>

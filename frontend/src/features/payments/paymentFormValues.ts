@@ -1,7 +1,7 @@
 import type { ExpenseContent } from '@tallygrove/core/api/expenseSchemas';
 import { getToday } from '@tallygrove/core/dates/calendarDate';
 import { buildTransferContent } from '@tallygrove/core/expenses/expenseContent';
-import type { PaymentMethod } from '@tallygrove/core/expenses/expenseEnums';
+import { PAYMENT_METHODS, type PaymentMethod } from '@tallygrove/core/expenses/expenseEnums';
 import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { KNOWN_CURRENCIES } from '@tallygrove/core/money/currencies';
 import type { TransferParties } from '@tallygrove/core/repayment/repaymentTypes';
@@ -57,7 +57,7 @@ export function buildNewPaymentValues(
     currency,
     amountText: plannedMinor ? formatAmountInput(plannedMinor, currency) : '',
     date: getToday(),
-    paymentMethod: 'cash',
+    paymentMethod: PAYMENT_METHODS.find((method) => method === params.paymentMethod) ?? 'cash',
     notes: '',
     description: '',
   };

@@ -3,16 +3,13 @@ import type {
   Expense,
   ExpenseContent,
 } from '@tallygrove/core/api/expenseSchemas';
-import { assertValidChange } from '@tallygrove/core/expenses/assertValidChange';
-import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
 import { isEditable } from '@tallygrove/core/expenses/expenseStatus';
 import type { Mutation } from '@tallygrove/core/sync/mutations';
-import { getDeviceTimeZone } from '../../i18n/deviceLocale';
 import type { SignedInParams } from '../../navigation/routes';
+import type { Session } from '../../session/openSession';
 import type { GroupView } from '../../store/appStore';
-import { getBaseVersion } from '../../store/getBaseVersion';
-import type { SyncEngine } from '../../sync/openSyncEngine';
 import { isRefused, type QueueEntry } from '../../sync/queueEntry';
+import { saveWithMemberRestore } from '../expenseForm/saveWithMemberRestore';
 import {
   buildNewPaymentValues,
   type PaymentFormValues,
@@ -76,40 +73,27 @@ export function findPaymentTarget(
   return { paymentId: newPaymentId, initialValues: buildNewPaymentValues(view, params) };
 }
 
-function buildMutation(view: GroupView, target: PaymentTarget, content: ExpenseContent): Mutation {
-  const { paymentId: id, openedPayment, settlementPayments } = target;
-  const request = { id, groupId: view.group.id, content, timeZone: getDeviceTimeZone() };
-  if (openedPayment) {
-    const currentPayment = view.expenses.find((expense) => expense.id === id);
-    const baseVersion = getBaseVersion(openedPayment, currentPayment);
-    return { ...request, type: 'updateExpense', baseVersion, seriesScope: 'single' };
-  }
-  if (settlementPayments) {
-    const payments = settlementPayments.map((payment) =>
-      payment.id === id ? { ...payment, content } : payment,
-    );
-    return { type: 'createSettlement', payments };
-  }
-  return { ...request, type: 'createExpense' };
-}
-
-/** Validates `content` and queues it as the target's next state. */
+/** Queues `content` as the target's next state. Resolves to false when the user cancels. */
 export async function savePayment(
-  engine: SyncEngine,
+  session: Session,
   view: GroupView,
-  target: PaymentTarget,
+  { paymentId, openedPayment, queueEntryId, settlementPayments }: PaymentTarget,
   content: ExpenseContent,
-): Promise<void> {
-  const identity = {
-    id: target.paymentId,
-    groupId: view.group.id,
-    createdBy: view.me.id,
-    createdAt: new Date().toISOString(),
-    creationSequence: 0,
-  };
-  assertValidChange(target.openedPayment ?? null, buildExpense(identity, content), view.people);
-
-  const mutation = buildMutation(view, target, content);
-  if (target.queueEntryId) await engine.retryEntry(target.queueEntryId, mutation);
-  else await engine.enqueueMutation(mutation);
+): Promise<boolean> {
+  if (queueEntryId && settlementPayments) {
+    const payments = settlementPayments.map((payment) =>
+      payment.id === paymentId ? { ...payment, content } : payment,
+    );
+    await session.engine.retryEntry(queueEntryId, { type: 'createSettlement', payments });
+    return true;
+  }
+  const refused = queueEntryId ? { queueEntryId, expenseId: paymentId } : undefined;
+  return saveWithMemberRestore(session, {
+    source: { edited: openedPayment, refused },
+    target: { view },
+    expenseId: paymentId,
+    content,
+    seriesScope: 'single',
+    setsDefaultSplit: false,
+  });
 }

@@ -32,7 +32,7 @@ import {
   type ExplanationItem,
 } from './buildExplanationItems';
 import { EntryRow, HeadingRow, TermRow, TotalRow } from './ExplanationRows';
-import { describeParties } from './transferText';
+import { describePayment, describeRerouting } from './transferText';
 
 type ExplanationScreenProps = ScreenProps<'TransferExplanation'>;
 
@@ -120,7 +120,7 @@ function Explanation({
           </AppText>
         )}
         <AppText role="heading" variant="subheading" color="onHero">
-          {describeParties(view, 'pays', parties)}
+          {describePayment(view, parties)}
         </AppText>
         <MoneyText
           variant="title"
@@ -130,7 +130,7 @@ function Explanation({
         />
       </Card>
       {transfer.plannedMinor > 0 && transfer.direct.totalMinor <= 0 && (
-        <Notice icon={Route} message={describeParties(view, 'rerouted', parties)} />
+        <Notice icon={Route} message={describeRerouting(view, parties)} />
       )}
     </Column>
   );

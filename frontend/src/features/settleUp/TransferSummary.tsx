@@ -64,7 +64,12 @@ function Party({
 }
 
 /** The payer above the recipient, with the amount at the right. It is spoken as one sentence. */
-export function TransferSummary({ view, transfer, currency }: TransferProps): ReactNode {
+export function TransferSummary({
+  view,
+  transfer,
+  currency,
+  amountColor = getAmountColor(view, transfer),
+}: TransferProps & { amountColor?: ColorName }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
@@ -79,7 +84,7 @@ export function TransferSummary({ view, transfer, currency }: TransferProps): Re
       <MoneyText
         variant="heading"
         align="right"
-        color={getAmountColor(view, transfer)}
+        color={amountColor}
         amountMinor={transfer.amountMinor}
         currency={currency}
       />

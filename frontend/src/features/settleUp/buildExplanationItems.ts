@@ -12,7 +12,7 @@ import { orientParties } from '@tallygrove/core/repayment/transfers';
 import { getPersonName } from '../../components/personNames';
 import { i18n } from '../../i18n/i18n';
 import type { GroupView } from '../../store/appStore';
-import { describeParties } from './transferText';
+import { describeDebt, describePayment } from './transferText';
 
 /** One signed addend of a section's total. */
 export interface TermItem {
@@ -80,7 +80,7 @@ function buildAdjustmentTerms(
     {
       type: 'term',
       key: `debt/${personId}`,
-      title: describeParties(view, 'owes', orientParties(parties, directMinor)),
+      title: describeDebt(view, orientParties(parties, directMinor)),
       subtitle: isReplaced ? i18n.t(`settleUp.explanation.${effect}`) : undefined,
       amountMinor: directMinor,
       entries: [],
@@ -88,7 +88,7 @@ function buildAdjustmentTerms(
     {
       type: 'term',
       key: `transfer/${personId}`,
-      title: describeParties(view, 'pays', orientParties(parties, plannedMinor)),
+      title: describePayment(view, orientParties(parties, plannedMinor)),
       subtitle: i18n.t('settleUp.explanation.separatePayment'),
       amountMinor: negateAmount(plannedMinor),
       entries: [],
@@ -102,7 +102,7 @@ export function buildTransferItems(
   parties: TransferParties,
   { direct, adjustments, plannedMinor }: TransferExplanation,
 ): ExplanationItem[] {
-  const directTitle = describeParties(view, 'owes', orientParties(parties, direct.totalMinor));
+  const directTitle = describeDebt(view, orientParties(parties, direct.totalMinor));
   return [
     {
       type: 'heading',

@@ -70,7 +70,7 @@ describe('Settle up', () => {
   it('claims no saving when the plan is as long as the direct debts', async () => {
     await (await createGroupWithDebts([['Ana', 'Ben', 1000]])).openSettleUp();
 
-    expect(await screen.findByText('1 payment settles everything')).toBeOnTheScreen();
+    expect(await screen.findByText('1 payment to settle up')).toBeOnTheScreen();
   });
 
   it("lists the user's transfers first", async () => {
@@ -329,6 +329,15 @@ describe('Pay online', () => {
 
     expect(await screen.findByLabelText('You pay Ben $10.00')).toBeOnTheScreen();
     expect(screen.queryByText('$10.00 awaiting confirmation')).not.toBeOnTheScreen();
+  });
+
+  it('retries a failed payment with the Online method selected', async () => {
+    const { webView } = await openCheckout();
+    await submitCheckout(webView, 'failed');
+
+    await press('Try again');
+
+    expect(await screen.findByRole('radio', { name: 'Online', checked: true })).toBeOnTheScreen();
   });
 
   it('is disabled offline, with a message', async () => {

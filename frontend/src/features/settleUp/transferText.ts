@@ -24,13 +24,24 @@ function getPartyNames(view: GroupView, parties: TransferParties): { from: strin
   };
 }
 
-export function describeParties(
-  view: GroupView,
-  sentence: 'pays' | 'owes' | 'rerouted',
-  parties: TransferParties,
-): string {
+export function describePayment(view: GroupView, parties: TransferParties): string {
   return i18n.t(
-    `settleUp.explanation.${sentence}${getPerspective(view, parties)}`,
+    `settleUp.explanation.pays${getPerspective(view, parties)}`,
+    getPartyNames(view, parties),
+  );
+}
+
+export function describeDebt(view: GroupView, parties: TransferParties): string {
+  return i18n.t(
+    `settleUp.explanation.owes${getPerspective(view, parties)}`,
+    getPartyNames(view, parties),
+  );
+}
+
+/** Explains a transfer between two people who have no direct debt in its direction. */
+export function describeRerouting(view: GroupView, parties: TransferParties): string {
+  return i18n.t(
+    `settleUp.explanation.rerouted${getPerspective(view, parties)}`,
     getPartyNames(view, parties),
   );
 }
