@@ -7,7 +7,7 @@ import { startTestServer, type TestServer } from '@tallygrove/dev/testing/startT
 import type { TestUser } from '@tallygrove/dev/testing/testUser';
 import { eq } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { ConfigError } from '../config.ts';
 import { users } from '../users/tables.ts';
 import { grantPro } from './grantPro.ts';
@@ -391,6 +391,17 @@ it('names the store of the active subscription in GET /billing/status', async ()
   expect((await ana.http.get('/billing/status')).data).toEqual({
     canVerifyPurchases: true,
     activeStore: 'app_store',
+  });
+});
+
+it('reports that a server without a store cannot verify purchases', async () => {
+  const storelessServer = await startTestServer({ services: { purchaseVerifier: null } });
+  onTestFinished(storelessServer.close);
+  const ben = await storelessServer.createUser();
+
+  expect((await ben.http.get('/billing/status')).data).toEqual({
+    canVerifyPurchases: false,
+    activeStore: null,
   });
 });
 

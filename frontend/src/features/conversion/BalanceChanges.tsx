@@ -9,48 +9,36 @@ import { getPersonLabel } from '../../components/personNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
 import { AppText } from '../../ui/AppText';
-import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { CollapsibleRowGroup } from '../expenseDetail/CollapsibleRowGroup';
+import { PreviewRow } from './PreviewRow';
 
 const COLLAPSED_ROW_COUNT = 6;
 
 const styles = StyleSheet.create({ amount: { fontVariant: ['tabular-nums'] } });
 
-function BalanceChangeRow({
-  view,
-  change: { personId, before, after },
-}: {
-  view: GroupView;
-  change: BalanceChange;
-}): ReactNode {
+/** Signed amounts, or the words for having no balance. */
+function Balances({ balances, isResult }: { balances: Money[]; isResult?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const formatBalance = ({ amountMinor, currency }: Money): string =>
-    `${amountMinor > 0 ? '+' : ''}${formatMoney(amountMinor, currency)}`;
-
-  const amountsAfter = after.map((balance) => (
+  const variant = isResult ? 'rowTitle' : 'caption';
+  if (balances.length === 0) {
+    return (
+      <AppText variant={variant} color="secondaryText">
+        {t('shared.balance.settled')}
+      </AppText>
+    );
+  }
+  return balances.map(({ amountMinor, currency }) => (
     <AppText
-      key={balance.currency}
-      variant="rowTitle"
-      color={getBalanceColor(balance.amountMinor)}
+      key={currency}
+      variant={variant}
+      color={isResult ? getBalanceColor(amountMinor) : 'secondaryText'}
       style={styles.amount}
     >
-      {formatBalance(balance)}
+      {`${amountMinor > 0 ? '+' : ''}${formatMoney(amountMinor, currency)}`}
     </AppText>
   ));
-  return (
-    <ListRow
-      leading={<PersonAvatar person={view.peopleById.get(personId)} size={32} />}
-      title={getPersonLabel(view, personId)}
-      subtitle={
-        before.length > 0
-          ? t('conversion.balanceBefore', { amounts: before.map(formatBalance).join(' · ') })
-          : t('conversion.settledBefore')
-      }
-      trailing={after.length > 0 ? amountsAfter : t('shared.balance.settled')}
-    />
-  );
 }
 
 export function BalanceChanges({
@@ -70,8 +58,18 @@ export function BalanceChanges({
   return (
     <Section title={t('conversion.balances')}>
       <CollapsibleRowGroup collapsedRowCount={COLLAPSED_ROW_COUNT}>
-        {orderedChanges.map((change) => (
-          <BalanceChangeRow key={change.personId} view={view} change={change} />
+        {orderedChanges.map(({ personId, before, after }) => (
+          <PreviewRow
+            key={personId}
+            leading={<PersonAvatar person={view.peopleById.get(personId)} size={32} />}
+            title={getPersonLabel(view, personId)}
+            amounts={<Balances balances={after} isResult />}
+          >
+            <AppText variant="caption" color="secondaryText">
+              {t('conversion.currentBalance')}
+            </AppText>
+            <Balances balances={before} />
+          </PreviewRow>
         ))}
       </CollapsibleRowGroup>
     </Section>

@@ -62,7 +62,7 @@ describe('one expense', () => {
   it('previews a balance before and after', async () => {
     await openExpenseConversion({ amountMinor: 4000, currency: 'JPY', date: '2024-01-05' });
 
-    expect(await screen.findByText('Now −¥2,000')).toBeOnTheScreen();
+    expect(await screen.findByText('−¥2,000')).toBeOnTheScreen();
     expect(screen.getByText('−€12.50')).toBeOnTheScreen();
   });
 

@@ -63,13 +63,8 @@ export function PlanCards({ offerings, selectedPlan, onSelect }: PlanCardsProps)
             onPress={() => onSelect(plan)}
             style={[styles.card, { flexBasis }, isSelected && styles.selected]}
           >
-            <Row justify="space-between" gap="xs">
-              <Row grows wraps gap="xs">
-                <AppText variant="strong">{t(`pro.plans.${plan}.name`)}</AppText>
-                {percent > 0 && (
-                  <Badge tone="positive" label={t('pro.plans.saving', { percent })} />
-                )}
-              </Row>
+            <Row justify="space-between">
+              <AppText variant="strong">{t(`pro.plans.${plan}.name`)}</AppText>
               <Icon
                 icon={isSelected ? CircleCheck : Circle}
                 color={isSelected ? 'primary' : 'secondaryText'}
@@ -79,6 +74,11 @@ export function PlanCards({ offerings, selectedPlan, onSelect }: PlanCardsProps)
             <AppText variant="caption" color="secondaryText">
               {describeBilling(offering)}
             </AppText>
+            {percent > 0 && (
+              <Row>
+                <Badge tone="positive" label={t('pro.plans.saving', { percent })} />
+              </Row>
+            )}
           </Touchable>
         );
       })}

@@ -7,7 +7,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { IconCircle } from '../../ui/IconCircle';
@@ -16,6 +16,9 @@ import { Logo } from '../../ui/Logo';
 
 /** The screens that have a headline of their own. */
 const HEADLINE_SCREEN_NAMES = ['Search', 'Charts', 'Conversion'] as const;
+
+/** At a font scale of 1. On a narrower screen the headline needs the whole card. */
+const MIN_WIDTH_FOR_LOGO = 350;
 
 const BENEFITS = [
   { id: 'scanning', icon: ScanLine },
@@ -32,6 +35,7 @@ const styles = StyleSheet.create({ benefits: { gap: 12 } });
 export function ProOverview(): ReactNode {
   const { t } = useTranslation();
   const route = useRoute();
+  const { width, fontScale } = useWindowDimensions();
   const headlineId = HEADLINE_SCREEN_NAMES.find((name) => name === route.name) ?? 'general';
   return (
     <>
@@ -45,7 +49,7 @@ export function ProOverview(): ReactNode {
               {t(`pro.headlines.${headlineId}`)}
             </AppText>
           </Column>
-          <Logo size={80} />
+          {width >= MIN_WIDTH_FOR_LOGO * fontScale && <Logo size={80} />}
         </Row>
       </Card>
       <Column style={styles.benefits}>

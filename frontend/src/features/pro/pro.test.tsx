@@ -145,6 +145,18 @@ describe('the Pro card', () => {
     expect(await screen.findByText('Until Jun 15, 2190')).toBeOnTheScreen();
   });
 
+  it('shows a renewal that the app sent when Pro expired', async () => {
+    const ana = await createUser({ isPro: true });
+    const restore = jest.fn().mockResolvedValueOnce(null).mockResolvedValue(createReceipt(ana));
+    await launchWithStore(ana, '/account', { restore });
+    await screen.findByText('Active');
+
+    const expiredReceipt = formatFakeReceipt(ana.user.id, new Date(2024, 0, 1));
+    await ana.http.post('/billing/receipts', { store: 'app_store', receipt: expiredReceipt });
+
+    expect(await screen.findByText('Until Jun 15, 2190')).toBeOnTheScreen();
+  });
+
   it('shows the receipt storage in use', async () => {
     await renderApp(
       await createUser({ isPro: true, storageUsedBytes: 2.5 * 1024 ** 3 }),
