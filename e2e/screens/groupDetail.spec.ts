@@ -8,6 +8,9 @@ test('Group detail and its sheets are accessible', async ({ openApp, sample }) =
   await page.getByText(t('groupDetail.totalSpent')).waitFor();
   await checkScreen(page, 'group');
 
+  await page.getByText('Pizza night').evaluate((element) => element.scrollIntoView());
+  await checkScreen(page, 'group-scrolled');
+
   await page.getByRole('button', { name: `${t('groupDetail.filters.person')}:` }).click();
   await checkScreen(page, 'group-person-filter');
   await page.getByRole('radio', { name: 'Ben Okafor' }).click();

@@ -1,57 +1,81 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Money } from '@tallygrove/core/balances/calculateBalances';
 import { getNetMinor } from '@tallygrove/core/balances/personAmounts';
 import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import { affectsBalances } from '@tallygrove/core/expenses/expenseStatus';
-import { memo, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { i18n } from '../i18n/i18n';
 import { useFormatters } from '../i18n/useFormatters';
 import type { GroupExpense } from '../store/selectors';
+import type { ColorName } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row, SplitRow } from '../ui/layout';
-import { LabelledAmounts } from './BalanceSummary';
 import { CategoryTile } from './CategoryTile';
 import { getExpenseSummary, getExpenseTitle } from './expenseText';
-import { MoneyText } from './MoneyText';
+import { getBalanceColor, MoneyText } from './MoneyText';
 import { getGroupTitle } from './personNames';
 import { SyncBadge } from './SyncBadge';
+
+/** A longer amount leaves too little width for the description beside it. */
+const MAX_TRAILING_AMOUNT_LENGTH = 11;
 
 const styles = StyleSheet.create({
   card: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
 });
 
-function ExpenseEffect({ view, expense }: GroupExpense): ReactNode {
-  const { t } = useTranslation();
+/** What an entry means for the user, such as "you lent" and an amount. */
+interface ExpenseEffect {
+  label?: string;
+  amount?: Money & { color: ColorName };
+}
+
+function getExpenseEffect({ view, expense }: GroupExpense): ExpenseEffect {
   const { currency, amountMinor } = expense;
   if (expense.kind === 'payment') {
-    return (
-      <MoneyText
-        amountMinor={amountMinor}
-        currency={currency}
-        color={affectsBalances(expense) ? 'text' : 'secondaryText'}
-      />
-    );
+    const color = affectsBalances(expense) ? 'text' : 'secondaryText';
+    return { amount: { currency, amountMinor, color } };
   }
 
   const netMinor = getNetMinor(expense, view.me.id);
   if (netMinor === 0) {
     const isInvolved = getParticipantIds(expense).has(view.me.id);
-    return (
-      <AppText variant="caption" color="secondaryText">
-        {t(isInvolved ? 'shared.expenseRow.noBalance' : 'shared.expenseRow.notInvolved')}
-      </AppText>
-    );
+    return { label: i18n.t(`shared.expenseRow.${isInvolved ? 'noBalance' : 'notInvolved'}`) };
   }
-  const creditLabel = t(
-    amountMinor < 0 ? 'shared.expenseRow.youGetBack' : 'shared.expenseRow.youLent',
+  const creditKey = amountMinor < 0 ? 'youGetBack' : 'youLent';
+  return {
+    label: i18n.t(`shared.expenseRow.${netMinor > 0 ? creditKey : 'youOwe'}`),
+    amount: { currency, amountMinor: Math.abs(netMinor), color: getBalanceColor(netMinor) },
+  };
+}
+
+/** Puts the effect at the right of `children`, or below them when its amount is long. */
+function EffectLayout({ label, amount, children }: PropsWithChildren<ExpenseEffect>): ReactNode {
+  const { formatMoney } = useFormatters();
+  const amountLength = amount ? formatMoney(amount.amountMinor, amount.currency).length : 0;
+  const effect = (
+    <>
+      {label && (
+        <AppText variant="caption" color="secondaryText" align="right">
+          {label}
+        </AppText>
+      )}
+      {amount && <MoneyText {...amount} />}
+    </>
   );
+
+  if (amountLength <= MAX_TRAILING_AMOUNT_LENGTH)
+    return <SplitRow trailing={effect}>{children}</SplitRow>;
   return (
-    <LabelledAmounts
-      label={netMinor > 0 ? creditLabel : t('shared.expenseRow.youOwe')}
-      amounts={[{ currency, amountMinor: netMinor }]}
-    />
+    <>
+      {children}
+      <Row wraps gap="xs" align="baseline" justify="flex-end">
+        {effect}
+      </Row>
+    </>
   );
 }
 
@@ -83,7 +107,7 @@ export const ExpenseRow = memo(function ExpenseRow({
     <Card onPress={openDetail} style={styles.card}>
       <CategoryTile categoryId={expense.categoryId} kind={expense.kind} />
       <Column grows>
-        <SplitRow trailing={<ExpenseEffect view={view} expense={expense} />}>
+        <EffectLayout {...getExpenseEffect({ view, expense })}>
           <AppText variant="strong" numberOfLines={2}>
             {getExpenseTitle(view, expense)}
           </AppText>
@@ -103,7 +127,7 @@ export const ExpenseRow = memo(function ExpenseRow({
             )}
             <SyncBadge syncState={view.syncStates.get(expense.id)} />
           </Row>
-        </SplitRow>
+        </EffectLayout>
       </Column>
     </Card>
   );

@@ -13,7 +13,6 @@ import { Row } from '../../ui/layout';
 
 const styles = StyleSheet.create({
   bubble: { flexShrink: 1, padding: 12, borderTopLeftRadius: SPACING.xs },
-  byline: { rowGap: 0 },
 });
 
 export function CommentList({ view, expense }: GroupExpense): ReactNode {
@@ -27,7 +26,7 @@ export function CommentList({ view, expense }: GroupExpense): ReactNode {
     <Row key={id} accessible align="flex-start">
       <PersonAvatar person={view.peopleById.get(authorId)} size={32} />
       <Card gap="xs" style={styles.bubble}>
-        <Row wraps style={styles.byline}>
+        <Row wraps>
           <AppText variant="chip">{getPersonLabel(view, authorId)}</AppText>
           <AppText variant="caption" color="secondaryText">
             {formatDateTime(createdAt)}

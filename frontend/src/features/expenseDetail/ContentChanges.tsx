@@ -1,18 +1,18 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
-import { RADII } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { type ContentVersions, describeContentChanges } from './describeContentChanges';
 
 const styles = StyleSheet.create({
   card: { padding: 12, borderRadius: RADII.field },
-  values: { rowGap: 0 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   oldValue: { textDecorationLine: 'line-through' },
 });
 
@@ -34,13 +34,13 @@ export function ContentChanges(versions: ContentVersions): ReactNode {
           <AppText variant="caption" color="secondaryText">
             {field}
           </AppText>
-          <Row wraps style={styles.values}>
+          <View style={styles.values}>
             <AppText color="secondaryText" style={styles.oldValue}>
               {oldValue}
             </AppText>
             <Icon icon={ArrowRight} size={16} color="secondaryText" />
             <AppText variant="strong">{newValue}</AppText>
-          </Row>
+          </View>
         </Column>
       ))}
     </Card>

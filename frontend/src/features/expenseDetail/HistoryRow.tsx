@@ -25,7 +25,6 @@ import { replaceExpenseContent } from './expenseCommands';
 const styles = StyleSheet.create({
   row: { paddingVertical: 12 },
   header: { gap: 12 },
-  title: { rowGap: 0 },
 });
 
 /** Reuses the conflicted queue entry that holds `snapshot`, if any, so that its warning clears. */
@@ -78,7 +77,7 @@ export function HistoryRow({
       <Row accessible style={styles.header}>
         <PersonAvatar person={view.peopleById.get(editorId)} size={32} />
         <Column grows>
-          <Row wraps style={styles.title}>
+          <Row wraps gap="xs">
             <AppText variant="strong">
               {t(`expenseDetail.history.${editorKey}.${action}`, {
                 name: getPersonName(view, editorId),

@@ -42,7 +42,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.heroFill,
   },
-  totals: { columnGap: 12, rowGap: 0 },
+  totals: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 12,
+  },
 }));
 
 function MemberAvatars({ members }: { members: Person[] }): ReactNode {
@@ -105,20 +111,22 @@ export function GroupHero({ view }: { view: GroupView }): ReactNode {
         </AppText>
         <SyncBadge syncState={view.syncStates.get(group.id)} />
       </Row>
-      <Row accessible wraps align="baseline" style={styles.totals}>
+      <View accessible style={styles.totals}>
         <AppText variant="label" color="onHeroSecondary">
           {t('groupDetail.totalSpent')}
         </AppText>
-        {shownTotals.map(({ currency, spentMinor }) => (
-          <MoneyText
-            key={currency}
-            variant={shownTotals.length > 1 ? 'rowTitle' : 'subheading'}
-            color="onHero"
-            currency={currency}
-            amountMinor={spentMinor}
-          />
-        ))}
-      </Row>
+        <View style={styles.totals}>
+          {shownTotals.map(({ currency, spentMinor }) => (
+            <MoneyText
+              key={currency}
+              variant={shownTotals.length > 1 ? 'rowTitle' : 'subheading'}
+              color="onHero"
+              currency={currency}
+              amountMinor={spentMinor}
+            />
+          ))}
+        </View>
+      </View>
     </Card>
   );
 }
