@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createPhoto } from '@tallygrove/backend/images/testing/testPhotos';
 import { LIMITS } from '@tallygrove/core/limits';
 import type { TestUser } from '@tallygrove/dev/testing/testUser';
 import { choosePhoto, RECEIPT_FIXTURE_PATH } from '../support/choosePhoto.ts';
@@ -47,6 +48,17 @@ test('a file that is not an image is refused', async ({ openApp, server }) => {
   await expect(page.getByText('That file isn’t a photo we can read.')).toBeVisible();
 });
 
+test('a photo of more than 3000 pixels is attached', async ({ openApp, server }) => {
+  const ana = await server.createUser({ isPro: true });
+  const page = await openApp(ana, await createFormPath(ana));
+  const buffer = await createPhoto(400, 4000).jpeg().toBuffer();
+
+  await page.getByRole('button', { name: 'Attach receipt' }).click();
+  await choosePhoto(page, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+
+  await expect(page.getByRole('button', { name: 'View receipt' })).toBeVisible();
+});
+
 test('a scan fills the items and the total', async ({ openApp, server }) => {
   const ana = await server.createUser({ isPro: true });
   const page = await openApp(ana, await createFormPath(ana));
@@ -79,4 +91,20 @@ test('a double tap triples the scale', async ({ openApp, server }) => {
   await image.dblclick();
 
   await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(3 * width);
+});
+
+test('a drag pans the zoomed photo', async ({ openApp, server }) => {
+  const ana = await server.createUser({ isPro: true });
+  const page = await openApp(ana, await createViewerPath(ana));
+  const image = page.getByRole('img', { name: 'Receipt photo' });
+  const { width } = await image.boundingBox();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await expect.poll(async () => (await image.boundingBox()).x).toBeCloseTo(-width / 2);
+
+  await page.mouse.move(20, 400);
+  await page.mouse.down();
+  await page.mouse.move(width - 20, 400, { steps: 20 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await image.boundingBox()).x).toBeCloseTo(0);
 });

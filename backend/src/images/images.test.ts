@@ -77,9 +77,9 @@ describe('avatars', () => {
   it('syncs a new avatar to other members', async () => {
     const { ben, group, urls } = await createGroupWithImages();
 
-    const { people: peopleById } = await ben.fetchGroup(group.groupId);
+    const groupData = await ben.fetchGroup(group.groupId);
 
-    expect([...peopleById.values()].map(({ avatarUrl }) => avatarUrl)).toEqual([urls.avatar, null]);
+    expect(groupData.people.map(({ avatarUrl }) => avatarUrl)).toEqual([urls.avatar, null]);
   });
 
   it('resizes an avatar to 512 pixels', async () => {

@@ -3,9 +3,11 @@ import { toggleAssignee } from '@tallygrove/core/receipts/receiptItems';
 import { splitByItems } from '@tallygrove/core/receipts/splitByItems';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { MoneyText } from '../../components/MoneyText';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ChoiceRow, useChoiceRowStyles } from '../../ui/ChoiceRow';
@@ -15,7 +17,12 @@ import { Touchable } from '../../ui/Touchable';
 import { formatAssigneeNames, getItemTitle } from './itemText';
 import type { ItemizedReceipt } from './ReceiptItemList';
 
-const MAX_NAME_WIDTH = 120;
+const styles = StyleSheet.create({
+  // Cancels the sheet's padding, so that the people scroll to its edges.
+  picker: { marginHorizontal: -SPACING.lg },
+  pickerContent: { paddingHorizontal: SPACING.lg },
+  name: { maxWidth: 120 },
+});
 
 interface AssignItemsSheetProps extends ItemizedReceipt {
   isOpen: boolean;
@@ -47,7 +54,7 @@ export function AssignItemsSheet({
 
   // Gesture Handler's ScrollView scrolls inside the sheet's pan gesture on Android.
   const personPicker = (
-    <ScrollView horizontal>
+    <ScrollView horizontal style={styles.picker} contentContainerStyle={styles.pickerContent}>
       <Row role="radiogroup" aria-label={t('receipts.assign.people')}>
         {people.map((person) => (
           <Touchable
@@ -59,7 +66,7 @@ export function AssignItemsSheet({
           >
             <PersonAvatar person={person} size={32} />
             <Column>
-              <AppText variant="chip" numberOfLines={1} style={{ maxWidth: MAX_NAME_WIDTH }}>
+              <AppText variant="chip" numberOfLines={1} style={styles.name}>
                 {person.name}
               </AppText>
               <MoneyText amountMinor={owedByPersonId.get(person.id) ?? 0} currency={currency} />

@@ -72,7 +72,7 @@ export function ZoomableReceipt({ receiptUrl, onError }: ZoomableReceiptProps): 
             <Image
               accessible
               source={source}
-              alt={t('receipts.photo')}
+              accessibilityLabel={t('receipts.photo')}
               contentFit="contain"
               // Decoding at the view's size would blur the zoomed text.
               allowDownscaling={false}

@@ -36,8 +36,8 @@ async function openExpenseForm(account = {}) {
     await press('Save');
     return waitFor(async () => {
       const { expenses } = await ana.fetchGroup(groupId);
-      expect(expenses.size).toBe(1);
-      return [...expenses.values()][0];
+      expect(expenses).toHaveLength(1);
+      return expenses[0];
     });
   }
 
@@ -199,7 +199,7 @@ describe('scanning a receipt', () => {
     await press('Add item');
     await fillField('Item name', 'Voucher');
     await fillField('Price', '5');
-    fireEvent(screen.getByRole('switch', { name: 'This is a discount' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('This is a discount'), 'valueChange', true);
     await press('Done');
     await screen.findByText('Voucher');
 
