@@ -1,5 +1,5 @@
 import { readSignInCode } from '@tallygrove/dev/testing/testControl';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { control, createUser } from '../../../testing/backend';
 import { createTestDevice } from '../../../testing/createTestDevice';
@@ -136,7 +136,7 @@ describe('sign-out', () => {
     const { services } = await renderApp(ana);
     await screen.findByText('Lisbon');
 
-    await press(/Account/);
+    fireEvent.press(screen.getByText('Account'));
     await press('Sign out');
     await press('Yes, sign out');
 

@@ -52,9 +52,7 @@ export const ActivityRow = memo(function ActivityRow({
     <Card style={styles.card} onPress={() => openPath(getActivityPath(item, view.me.id, view))}>
       <ActivityAvatar actor={view.peopleById.get(item.actorId)} type={item.type} />
       <Column grows style={styles.lines}>
-        <AppText variant="strong" numberOfLines={4}>
-          {describeEvent(view, item)}
-        </AppText>
+        <AppText variant="strong">{describeEvent(view, item)}</AppText>
         {effect && (
           <AppText variant="chip" color={effect.color}>
             {effect.text}

@@ -47,8 +47,9 @@ it('removes the dot after the user visits another tab', async () => {
   await renderApp(ana, '/feed');
   await waitForUnreadCount(ana, 0);
 
-  await press(/Groups/);
-  await press(/Activity/);
+  fireEvent.press(screen.getByText('Groups'));
+  await screen.findByText('New group');
+  fireEvent.press(screen.getByText('Activity'));
 
   await screen.findByText('Ben added “Dinner”');
   await waitFor(() => expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen());

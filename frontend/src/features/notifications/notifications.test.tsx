@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { control, createUser } from '../../../testing/backend';
 import { launchApp, press, renderApp } from '../../../testing/renderApp';
 import { deviceNotifications } from '../../platform/deviceNotifications';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 const REQUESTABLE = { granted: false, canAskAgain: true };
 const BLOCKED = { granted: false, canAskAgain: false };
@@ -11,6 +14,7 @@ const GRANTED = { granted: true, canAskAgain: true };
 
 beforeEach(() => {
   jest.clearAllMocks();
+  isRunningInExpoGo.mockReturnValue(false);
   Notifications.getPermissionsAsync.mockResolvedValue(REQUESTABLE);
   Notifications.clearLastNotificationResponse.mockImplementation(() =>
     Notifications.getLastNotificationResponse.mockReturnValue(null),
@@ -41,11 +45,11 @@ describe('permission', () => {
     const ana = await createUser();
     await renderApp(ana, '/feed');
     await screen.findByText('No activity yet');
-    expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Notify me')).not.toBeOnTheScreen();
 
     await ana.createGroup();
 
-    expect(await screen.findByText('Turn on notifications')).toBeOnTheScreen();
+    expect(await screen.findByText('Notify me')).toBeOnTheScreen();
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
@@ -54,7 +58,7 @@ describe('permission', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderApp((await createUserWithGroup()).ana, '/feed');
 
-    await press('Turn on notifications');
+    await press('Notify me');
     await press('Open Settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
@@ -69,7 +73,15 @@ describe('permission', () => {
     launchApp(device, '/feed');
 
     await screen.findByText('You created the group');
-    expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Notify me')).not.toBeOnTheScreen();
+  });
+
+  it('is unsupported in Expo Go on Android only', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+
+    expect(await deviceNotifications.getPermission()).toBe(
+      Platform.select({ ios: 'requestable', android: 'unsupported' }),
+    );
   });
 
   it('creates a channel on Android only', async () => {
@@ -90,7 +102,7 @@ describe('device token', () => {
     const { ana } = await createUserWithGroup();
     await renderApp(ana, '/feed');
 
-    await press('Turn on notifications');
+    await press('Notify me');
 
     await waitForDeviceTokens(ana, [{ token: 'device-token', platform: Platform.OS }]);
   });
@@ -184,7 +196,12 @@ it('saves two toggles that are changed in quick succession', async () => {
   await renderApp(ana, '/account/notifications');
 
   fireEvent(await screen.findByLabelText('Comments'), 'valueChange', false);
-  await waitFor(() => expect(screen.getByLabelText('Comments')).toHaveProp('value', false));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Comments')).toHaveProp(
+      Platform.select({ ios: 'value', android: 'on' }),
+      false,
+    ),
+  );
   fireEvent(screen.getByLabelText('Payments'), 'valueChange', false);
 
   await waitFor(async () =>
