@@ -50,11 +50,14 @@ test('acceptance check 9: a monthly bill dated January 31 repeats on February 28
   server,
 }) => {
   const { ana, group } = await createFlat(server);
-  await ana.addExpense(group, { recurrence: 'monthly', date: '2025-01-31' });
+  // An odd year is never a leap year.
+  const currentYear = new Date().getFullYear();
+  const pastOddYear = currentYear - 1 - (currentYear % 2);
+  await ana.addExpense(group, { recurrence: 'monthly', date: `${pastOddYear}-01-31` });
   const page = await openApp(ana, `/group/${group.groupId}`);
 
   await page.getByRole('button', { name: 'Month: All months' }).click();
-  await page.getByRole('radio', { name: 'February 2025' }).click();
+  await page.getByRole('radio', { name: `February ${pastOddYear}` }).click();
 
   await expect(page.getByText('Feb 28 · You paid $10.00')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { buildTransferContent } from '@tallygrove/core/expenses/expenseContent';
 import { createTestContent } from '@tallygrove/core/testing/factories';
 import { screen, waitFor } from '@testing-library/react-native';
+import { uuidv7 } from 'uuidv7';
 import { createUser } from '../../../testing/backend';
 import { fillField, press, renderApp } from '../../../testing/renderApp';
 
@@ -25,7 +26,7 @@ async function createSharedExpense(getOptions = () => ({})) {
     return waitFor(async () => expect(await ben.fetchGroup(groupId)).toMatchObject(expectedRows));
   }
 
-  return { ana, ben, id, groupId, path: `/expense/${id}`, editAsBen, expectOnServer };
+  return { ana, ben, id, groupId, personIds, path: `/expense/${id}`, editAsBen, expectOnServer };
 }
 
 function buildTransfer(kind, fromPersonId, toPersonId) {
@@ -106,6 +107,43 @@ describe('content', () => {
     await press('Save');
 
     await expectOnServer({ expenses: [{ description: 'Dinner' }, { description: 'Dinner' }] });
+  });
+});
+
+describe('a pending online payment from Ben to Ana', () => {
+  async function createPendingPayment() {
+    const { ana, ben, groupId, personIds } = await createSharedExpense();
+    const id = uuidv7();
+    await ben.http.post('/payments', {
+      id,
+      groupId,
+      toPersonId: personIds[0],
+      amountMinor: 500,
+      currency: 'USD',
+      date: '2027-01-05',
+      notes: '',
+    });
+    return { ana, ben, path: `/expense/${id}` };
+  }
+
+  it('leads its payer to the checkout', async () => {
+    const { ben, path } = await createPendingPayment();
+    await renderApp(ben, path);
+
+    await press('Continue payment');
+
+    expect(await screen.findByRole('button', { name: 'Close checkout' })).toBeOnTheScreen();
+  });
+
+  it('offers its recipient no action', async () => {
+    const { ana, path } = await createPendingPayment();
+
+    await renderApp(ana, path);
+    await screen.findByText('Awaiting confirmation');
+
+    expect(
+      screen.queryAllByRole('button', { name: /^(Edit|Delete|Continue payment)$/ }),
+    ).toHaveLength(0);
   });
 });
 

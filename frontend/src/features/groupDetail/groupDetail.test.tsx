@@ -161,11 +161,14 @@ describe('Repeating bills', () => {
 
   it('acceptance check 9: a monthly bill dated January 31 repeats on February 28', async () => {
     const { ana, group, groupId } = await createFlat();
-    await ana.addExpense(group, { recurrence: 'monthly', date: '2025-01-31' });
+    // An odd year is never a leap year.
+    const currentYear = new Date().getFullYear();
+    const pastOddYear = currentYear - 1 - (currentYear % 2);
+    await ana.addExpense(group, { recurrence: 'monthly', date: `${pastOddYear}-01-31` });
     await renderApp(ana, `/group/${groupId}`);
 
     await press('Month: All months');
-    await press('February 2025', 'radio');
+    await press(`February ${pastOddYear}`, 'radio');
 
     expect(await screen.findByText('Feb 28 · You paid $10.00')).toBeOnTheScreen();
   });

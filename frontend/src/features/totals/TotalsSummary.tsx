@@ -1,4 +1,3 @@
-import type { Money } from '@tallygrove/core/balances/calculateBalances';
 import { sumBy } from '@tallygrove/core/money/sumBy';
 import type { CurrencyTotals } from '@tallygrove/core/totals/calculateTotals';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CategoryTile } from '../../components/CategoryTile';
 import { MoneyText } from '../../components/MoneyText';
+import { StatisticTile } from '../../components/StatisticTile';
 import { useFormatters } from '../../i18n/useFormatters';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -18,22 +18,8 @@ import { Section } from '../../ui/Section';
 import { LargeMoneyText } from '../expenseDetail/LargeMoneyText';
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   category: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });
-
-function StatisticTile({ label, ...amount }: Money & { label: string }): ReactNode {
-  return (
-    <Card style={styles.tile}>
-      <Column accessible role="group" gap="xs">
-        <AppText variant="label" color="secondaryText">
-          {label}
-        </AppText>
-        <MoneyText variant="subheading" {...amount} />
-      </Column>
-    </Card>
-  );
-}
 
 function CategoryRows({ totals: { categories, currency } }: { totals: CurrencyTotals }): ReactNode {
   const { t } = useTranslation();

@@ -9,15 +9,17 @@ import { Button } from '../../ui/Button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { getMutationTitle } from './mutationText';
 
-function getDiscardMessage({ queue, groups }: AppState, entryId: string): string {
+function getDiscardMessage(state: AppState, entryId: string): string {
   const message = i18n.t('unsentChanges.discardMessage');
-  const dependants = listWithDependants(queue.entries, entryId).filter(({ id }) => id !== entryId);
+  const dependants = listWithDependants(state.queue.entries, entryId).filter(
+    ({ id }) => id !== entryId,
+  );
   if (dependants.length === 0) return message;
   return [
     message,
     '',
     i18n.t('unsentChanges.discardDependants', { count: dependants.length }),
-    ...dependants.map(({ mutation }) => `• ${getMutationTitle(groups, mutation)}`),
+    ...dependants.map(({ mutation }) => `• ${getMutationTitle(state, mutation)}`),
   ].join('\n');
 }
 

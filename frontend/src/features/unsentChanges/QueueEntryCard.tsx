@@ -31,22 +31,27 @@ function findRefusedPrerequisite(entries: QueueEntry[], entry: QueueEntry): Queu
   );
 }
 
-function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefined }): ReactNode {
+interface RefusalProps {
+  entry: QueueEntry;
+  view: GroupView | undefined;
+  title: string;
+}
+
+function Refusal({ entry, view, title }: RefusalProps): ReactNode {
   const { t } = useTranslation();
   const { mutation, status, error } = entry;
-  const groups = useAppState((state) => state.groups);
-  const prerequisite = useAppState(({ queue }) => findRefusedPrerequisite(queue.entries, entry));
+  const prerequisiteTitle = useAppState((state) => {
+    const prerequisite = findRefusedPrerequisite(state.queue.entries, entry);
+    return prerequisite && getMutationTitle(state, prerequisite.mutation);
+  });
   const current = useExpense(isVersionedMutation(mutation) ? mutation.id : undefined);
-  const discardButton = (
-    <DiscardButton entryId={entry.id} title={getMutationTitle(groups, mutation)} />
-  );
+  const discardButton = <DiscardButton entryId={entry.id} title={title} />;
 
   // Sending the prerequisite again sends this entry too.
-  if (prerequisite) {
-    const title = getMutationTitle(groups, prerequisite.mutation);
+  if (prerequisiteTitle) {
     return (
       <>
-        <Notice message={t('unsentChanges.reasons.dependant', { title })} />
+        <Notice message={t('unsentChanges.reasons.dependant', { title: prerequisiteTitle })} />
         {discardButton}
       </>
     );
@@ -74,9 +79,9 @@ function Refusal({ entry, view }: { entry: QueueEntry; view: GroupView | undefin
 
 export function QueueEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
   const { formatDateTime } = useFormatters();
-  const groups = useAppState((state) => state.groups);
   const { mutation, createdAt } = entry;
-  const view = findMutationGroup(groups, mutation);
+  const view = useAppState(({ groups }) => findMutationGroup(groups, mutation));
+  const title = useAppState((state) => getMutationTitle(state, mutation));
   const amounts = listMutationContents(mutation).map(({ content }, index) => (
     <MoneyText key={index} amountMinor={content.amountMinor} currency={content.currency} />
   ));
@@ -84,7 +89,7 @@ export function QueueEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
   return (
     <Card gap="sm">
       <SplitRow trailing={amounts}>
-        <AppText variant="strong">{getMutationTitle(groups, mutation)}</AppText>
+        <AppText variant="strong">{title}</AppText>
       </SplitRow>
       <Row wraps>
         <AppText variant="caption" color="secondaryText">
@@ -93,7 +98,7 @@ export function QueueEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
         {entry.status === 'pending' && <SyncBadge syncState="local" />}
       </Row>
       {mutation.type === 'createComment' && <AppText selectable>{mutation.text}</AppText>}
-      {isRefused(entry) && <Refusal key={entry.id} entry={entry} view={view} />}
+      {isRefused(entry) && <Refusal key={entry.id} entry={entry} view={view} title={title} />}
     </Card>
   );
 }

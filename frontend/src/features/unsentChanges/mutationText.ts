@@ -3,6 +3,7 @@ import { getMutationGroupIds, type Mutation } from '@tallygrove/core/sync/mutati
 import { getExpenseTitle } from '../../components/expenseText';
 import { i18n } from '../../i18n/i18n';
 import type { AppState, GroupView } from '../../store/appStore';
+import { findExpense } from '../../store/selectors';
 
 /** Undefined when the mutation spans several groups, or its group is not on the device. */
 export function findMutationGroup(
@@ -18,14 +19,21 @@ function getContentTitle(view: GroupView | undefined, content: ExpenseContent | 
   return content?.description || i18n.t(`shared.kinds.${content?.kind ?? 'expense'}`);
 }
 
+/** An expense whose creation was refused exists only in the queue. */
+function findContent({ groups, queue }: AppState, expenseId: string): ExpenseContent | undefined {
+  const stored = findExpense(groups, expenseId);
+  if (stored) return stored.expense;
+  for (const { mutation } of queue.entries) {
+    if (mutation.type === 'createExpense' && mutation.id === expenseId) return mutation.content;
+  }
+  return undefined;
+}
+
 /** Returns what a mutation does, such as `Add “Dinner”`. */
-export function getMutationTitle(groups: AppState['groups'], mutation: Mutation): string {
-  const view = findMutationGroup(groups, mutation);
+export function getMutationTitle(state: AppState, mutation: Mutation): string {
+  const view = findMutationGroup(state.groups, mutation);
   const getTitleById = (expenseId: string): string =>
-    getContentTitle(
-      view,
-      view?.expenses.find(({ id }) => id === expenseId),
-    );
+    getContentTitle(view, findContent(state, expenseId));
 
   switch (mutation.type) {
     case 'createGroup': {
