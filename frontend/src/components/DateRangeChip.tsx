@@ -11,7 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { useSheetState } from '../ui/useSheetState';
 import { DateRangeFields, type DateRangeProps } from './DateRangeFields';
 
-function useDateRangeLabel(range: DateRange): string {
+export function useDateRangeLabel(range: DateRange): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { from, to } = range;

@@ -22,6 +22,7 @@ const SIGNED_IN_PATHS: Record<keyof SignedInParams, string> = {
   FriendSettleUp: 'friend/:friendId/settle',
   CsvImport: 'import',
   Charts: 'charts',
+  ChartExpenses: 'charts/:currency',
   Search: 'search',
   Conversion: 'group/:groupId/convert',
   ReceiptViewer: 'receipt',

@@ -54,6 +54,14 @@ export type SignedInParams = {
   FriendSettleUp: { friendId: string };
   CsvImport: undefined;
   Charts: { groupId?: string } | undefined;
+  ChartExpenses: {
+    currency: string;
+    groupId?: string;
+    categoryId?: string;
+    from?: string;
+    to?: string;
+    measure?: 'myShare';
+  };
   Search: { groupId?: string } | undefined;
   Conversion: { groupId: string; expenseId?: string };
   ReceiptViewer: { receiptUrl: string };

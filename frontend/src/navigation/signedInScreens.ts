@@ -3,6 +3,7 @@ import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/account/EditProfileScreen';
 import { PasswordScreen } from '../features/account/PasswordScreen';
 import { SupportScreen } from '../features/account/SupportScreen';
+import { ChartExpensesScreen } from '../features/charts/ChartExpensesScreen';
 import { ChartsScreen } from '../features/charts/ChartsScreen';
 import { ConversionScreen } from '../features/conversion/ConversionScreen';
 import { CsvImportScreen } from '../features/csv/CsvImportScreen';
@@ -53,6 +54,7 @@ export const SIGNED_IN_SCREENS: {
   FriendSettleUp: FriendSettleUpScreen,
   CsvImport: CsvImportScreen,
   Charts: ChartsScreen,
+  ChartExpenses: ChartExpensesScreen,
   Search: SearchScreen,
   Conversion: ConversionScreen,
   ReceiptViewer: ReceiptViewerScreen,
@@ -67,4 +69,4 @@ export const SIGNED_IN_SCREENS: {
 };
 
 /** These show the paywall to a free user, and the feature itself after the purchase. */
-export const PRO_SCREEN_NAMES: string[] = ['Charts', 'Search', 'Conversion'];
+export const PRO_SCREEN_NAMES: string[] = ['Charts', 'ChartExpenses', 'Search', 'Conversion'];

@@ -9,6 +9,8 @@ interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */
   fraction: number;
   color?: ColorName;
+  /** A chart colour, in place of `color`. */
+  fillColor?: string;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -21,7 +23,12 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { height: '100%', borderRadius: RADII.pill },
 }));
 
-export function ProgressBar({ label, fraction, color = 'primary' }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  fraction,
+  color = 'primary',
+  fillColor,
+}: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
@@ -35,7 +42,9 @@ export function ProgressBar({ label, fraction, color = 'primary' }: ProgressBarP
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View
+        style={[styles.fill, { width: `${percent}%`, backgroundColor: fillColor ?? colors[color] }]}
+      />
     </View>
   );
 }

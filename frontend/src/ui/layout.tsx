@@ -51,7 +51,7 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
 }
 
-/** Puts `trailing` at the right of `children`, or below them when the system text size is large. */
+/** Puts `trailing` at the right of `children`, or below them when it is wide or the text is large. */
 export function SplitRow({
   children,
   trailing,
@@ -68,9 +68,9 @@ export function SplitRow({
     );
   }
   return (
-    <Row>
-      <Column grows>{children}</Column>
-      <Column align="flex-end" style={{ maxWidth: '65%' }}>
+    <Row wraps justify="flex-end" style={{ rowGap: 0 }}>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: '45%' }}>{children}</Column>
+      <Column align="flex-end" style={{ maxWidth: '100%' }}>
         {trailing}
       </Column>
     </Row>
