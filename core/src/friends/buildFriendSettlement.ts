@@ -5,7 +5,7 @@ import type { PaymentMethod } from '../expenses/expenseEnums.ts';
 import { sumBy } from '../money/sumBy.ts';
 import type { Friend, FriendGroupLine } from './listFriends.ts';
 
-export interface SettlementOptions {
+interface SettlementOptions {
   currency: string;
   date: string;
   /** The money that changes hands. Defaults to the whole net balance. */

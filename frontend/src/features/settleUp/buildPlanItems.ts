@@ -3,7 +3,7 @@ import { hasParty } from '@tallygrove/core/repayment/transfers';
 import { i18n } from '../../i18n/i18n';
 
 /** A section heading or a transfer. */
-export type PlanItem = string | { transfer: Transfer; currency: string };
+type PlanItem = string | { transfer: Transfer; currency: string };
 
 /** Lists the transfers of `personId` before the others, each with one section per currency. */
 export function buildPlanItems(plans: readonly CurrencyPlan[], personId: string): PlanItem[] {
