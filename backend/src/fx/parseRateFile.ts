@@ -7,7 +7,7 @@ import type { DailyRates } from './dailyRates.ts';
 const ECB_BASE_CURRENCY = 'EUR';
 const ECB_MISSING_VALUES = ['', 'N/A'];
 
-export interface RateFile {
+interface RateFile {
   days: DailyRates[];
   /** Codes that have rates but are not currencies of the app, such as XAU or CYP. */
   skippedCodes: string[];

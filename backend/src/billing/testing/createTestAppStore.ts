@@ -11,7 +11,7 @@ interface Signer {
   certificate: X509Certificate;
 }
 
-export interface TestAppStore {
+interface TestAppStore {
   rootCertificate: Buffer;
   signTransaction(transaction: Record<string, unknown>): Promise<string>;
 }
