@@ -114,7 +114,7 @@ describe('splits', () => {
     const { ana } = await openFlatForm();
 
     await fillEntry('10');
-    fireEvent(screen.getByRole('switch', { name: 'Refund' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Refund'), 'valueChange', true);
     await screen.findByText('Received by');
     await press('Save');
 
@@ -125,11 +125,7 @@ describe('splits', () => {
     const { ana, device, formPath } = await openFlatForm();
     await fillEntry('10');
     await press('Cleo', 'checkbox');
-    fireEvent(
-      await screen.findByRole('switch', { name: 'Make this the default split' }),
-      'valueChange',
-      true,
-    );
+    fireEvent(await screen.findByLabelText('Make this the default split'), 'valueChange', true);
     await press('Save');
     await waitForExpense(ana);
     screen.unmount();

@@ -21,7 +21,6 @@ import { previewSchedule, type SchedulePreview } from '@tallygrove/core/recurren
 import { useCallback, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getInputLocale } from '../../i18n/deviceLocale';
-import type { GroupView } from '../../store/appStore';
 import { useAppState, useGroup, useUser } from '../../store/hooks';
 import { selectActiveGroups } from '../../store/selectors';
 import type { EntryTarget } from './entryTarget';
