@@ -1,9 +1,11 @@
 import 'intl-pluralrules';
 import { type Language, LANGUAGES } from '@tallygrove/core/languages';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { type BackendModule, createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { logError } from '../platform/logError';
 import { en } from './locales/en';
+import { TRANSLATION_LOADERS } from './translationLoaders';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -24,15 +26,33 @@ export function getDeviceLanguage(): Language {
   );
 }
 
+const translationBackend: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read(language, _namespace, callback) {
+    TRANSLATION_LOADERS[language]?.().then(
+      (translation) => callback(null, translation),
+      (error: Error) => callback(error, false),
+    ) ?? callback(null, {});
+  },
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
-  lng: getDeviceLanguage(),
-  fallbackLng: 'en',
-  // React Native renders strings as text, so HTML escaping would corrupt names.
-  interpolation: { escapeValue: false },
-});
+i18n.on('failedLoading', (_language, _namespace, error) => logError(error));
+
+void i18n
+  .use(translationBackend)
+  .use(initReactI18next)
+  .init({
+    resources: { en: { translation: en } },
+    partialBundledLanguages: true,
+    // PreferencesProvider loads the chosen or the device's language before the first screen.
+    lng: 'en',
+    fallbackLng: 'en',
+    // React Native renders strings as text, so HTML escaping would corrupt names.
+    interpolation: { escapeValue: false },
+  });
 
 export function getCurrentLanguage(): Language {
   return findLanguage(i18n.language) ?? 'en';
