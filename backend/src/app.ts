@@ -8,6 +8,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { registerAppLinkRoutes } from './appLinks/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { App } from './http/appTypes.ts';
 import { handleError } from './http/handleError.ts';
@@ -48,6 +49,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   });
 
   registerOperationRoutes(app, dependencies);
+  registerAppLinkRoutes(app, settings.appLinks);
   await app.register((api: App) => registerApiRoutes(api, dependencies));
   await registerWebApp(app, settings.webDirectory);
   return app;

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { AppLinks } from './appLinks/readAppLinks.ts';
 import type { PurchaseVerifier } from './billing/purchaseVerifier.ts';
 import type { Database } from './db/database.ts';
 import type { FileStore } from './images/fileStore.ts';
@@ -15,6 +16,7 @@ export interface Settings {
   supportEmail: string;
   privacyUrl?: string;
   termsUrl?: string;
+  appLinks?: AppLinks;
   fxFeedUrl?: string;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;

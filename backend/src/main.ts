@@ -1,3 +1,4 @@
+import { readAppLinks } from './appLinks/readAppLinks.ts';
 import { readPurchaseVerifier } from './billing/readPurchaseVerifier.ts';
 import { readConfig } from './config.ts';
 import { createLogger } from './createLogger.ts';
@@ -27,6 +28,7 @@ await runCommand(async () => {
       supportEmail: config.SUPPORT_EMAIL,
       privacyUrl: config.PRIVACY_URL,
       termsUrl: config.TERMS_URL,
+      appLinks: readAppLinks(process.env),
       fxFeedUrl: config.FX_FEED_URL,
       trustedProxies: config.TRUSTED_PROXIES,
       authRequestsPerMinute: config.AUTH_REQUESTS_PER_MINUTE,

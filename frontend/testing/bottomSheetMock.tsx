@@ -1,5 +1,6 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
+import { View } from 'react-native';
 
 export {
   ScrollView as BottomSheetScrollView,
@@ -20,5 +21,11 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss();
     },
   }));
-  return isPresented && <Portal>{children}</Portal>;
+  return (
+    isPresented && (
+      <Portal>
+        <View>{children}</View>
+      </Portal>
+    )
+  );
 }

@@ -10,6 +10,8 @@ export async function registerWebApp(app: App, webDirectory: string | undefined)
   if (webDirectory) {
     await app.register(fastifyStatic, {
       root: webDirectory,
+      // The build keeps its source maps for check:bundles and for reading stack traces.
+      allowedPath: (filePath) => !filePath.endsWith('.map'),
       cacheControl: false,
       setHeaders(reply, filePath) {
         reply.header(
