@@ -52,7 +52,9 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
 
 export async function registerApiRoutes(api: App, dependencies: Dependencies): Promise<void> {
   api.decorateRequest('session');
-  api.addHook('onRequest', async (request) => {
+  api.addHook('onRequest', async (request, reply) => {
+    // iOS would otherwise keep responses in its URL cache after sign-out.
+    reply.header('Cache-Control', 'no-store');
     const { isPublic, requiresPro } = request.routeOptions.config;
     if (isPublic) return;
     request.session = await authenticateRequest(dependencies, request);
