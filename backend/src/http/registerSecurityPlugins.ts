@@ -4,11 +4,14 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import { DomainError } from '@tallygrove/core/errors';
 import type { Settings } from '../dependencies.ts';
 import type { App } from './appTypes.ts';
+import { assertValueCount } from './assertValueCount.ts';
 
 export async function registerSecurityPlugins(
   app: App,
   { publicUrl, authRequestsPerMinute }: Settings,
 ): Promise<void> {
+  app.addHook('preValidation', async ({ body }) => assertValueCount(body));
+
   await app.register(fastifyCors, {
     origin: publicUrl,
     credentials: true,

@@ -69,7 +69,7 @@ export const createGroupRequestSchema = groupSettingsSchema.extend({
   id: idSchema,
   creatorId: idSchema.describe("Id for the caller's own person."),
   isPrivatePair: z.boolean().default(false),
-  people: z.array(newPersonSchema).describe('The other members.'),
+  people: z.array(newPersonSchema).max(LIMITS.groupMemberCount).describe('The other members.'),
 });
 export type CreateGroupRequest = z.infer<typeof createGroupRequestSchema>;
 
