@@ -1,4 +1,5 @@
 import { calculateBalances, getPersonBalances } from '@tallygrove/core/balances/calculateBalances';
+import { inviteByEmail } from '@tallygrove/dev/testing/memberRequests';
 import { startTestServer } from '@tallygrove/dev/testing/startTestServer';
 import { sql } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
@@ -91,6 +92,27 @@ describe('DELETE /me', () => {
     await ana.http.delete('/me');
 
     expect(await listTablesContaining(email)).toEqual([]);
+  });
+
+  it('removes the address from an invitation to a deleted group', async () => {
+    const { ana, ben } = await createSharedGroup();
+    const { groupId } = await ben.createGroup();
+    await inviteByEmail(ben, groupId, ana.user.email);
+    await ben.mutate({ type: 'deleteGroup', groupId });
+
+    await ana.http.delete('/me');
+
+    expect(await listTablesContaining(ana.user.email)).toEqual([]);
+  });
+
+  it('removes the address from a placeholder whose invitation was rate limited', async () => {
+    const { ana, ben } = await createSharedGroup();
+    const { groupId } = await ben.createGroup();
+    await Promise.all(Array.from({ length: 6 }, () => inviteByEmail(ben, groupId, ana.user.email)));
+
+    await ana.http.delete('/me');
+
+    expect(await listTablesContaining(ana.user.email)).toEqual([]);
   });
 
   it('turns the person into a placeholder without payment details', async () => {
