@@ -5,7 +5,7 @@ import { startTestServer } from '@tallygrove/dev/testing/startTestServer';
 import { generateTestEmail } from '@tallygrove/dev/testing/testUser';
 import { eq, like } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../createLogger.ts';
 import { getOnlyRow } from '../db/getOnlyRow.ts';
 import { createSmtpMailer } from '../mail/mailer.ts';
@@ -150,6 +150,15 @@ describe('sign-in codes', () => {
 
   it('returns 503 when the SMTP server refuses the message', async () => {
     expect((await postJson('/auth/code', { email: REFUSED_EMAIL })).statusCode).toBe(503);
+  });
+
+  it('keeps the earlier code valid when a new one cannot be sent', async () => {
+    const { email, code } = await requestCode();
+    vi.spyOn(server.dependencies.mailer, 'send').mockRejectedValueOnce(new Error('SMTP timeout'));
+
+    await postJson('/auth/code', { email });
+
+    expect((await postJson('/auth/verify', { email, code })).statusCode).toBe(200);
   });
 
   it('returns 400 for a malformed address', async () => {

@@ -32,10 +32,6 @@ export async function sendSignInCode(
     attemptCount: 0,
     expiresAt: addMinutes(new Date(), CODE_LIFETIME_MINUTES).toISOString(),
   };
-  await db
-    .insert(signInCodes)
-    .values(row)
-    .onConflictDoUpdate({ target: signInCodes.email, set: row });
 
   const t = getTranslator(language);
   try {
@@ -46,10 +42,15 @@ export async function sendSignInCode(
     });
   } catch (error) {
     logger.error({ err: error }, 'failed to send a sign-in code');
-    await db.delete(signInCodes).where(eq(signInCodes.email, email));
     await refundAttempt(db, CODE_REQUEST_LIMIT, email);
     throw new DomainError('service_unavailable', 'the SMTP server did not accept the message');
   }
+
+  // Stored only once sent: a refunded request must not allow guesses or replace the earlier code.
+  await db
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.email, set: row });
 }
 
 /** Counts an attempt and deletes the code if it matches. Throws a DomainError otherwise. */
