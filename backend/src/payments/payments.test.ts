@@ -192,6 +192,14 @@ describe('POST /payments', () => {
     expect(await fetchPayment()).toBeUndefined();
   });
 
+  it('does not mark the group as changed when the provider fails', async () => {
+    const { ben, request } = await createDebt();
+    const { cursor } = await ben.fetchState();
+    vi.spyOn(paymentProvider, 'createCheckout').mockRejectedValue(new Error('timeout'));
+    await ben.http.post('/payments', request);
+    expect((await ben.http.get('/sync', { params: { since: cursor } })).data.changes).toEqual([]);
+  });
+
   it('returns 503 when no provider is configured', async () => {
     const testServer = await startTestServer({
       databaseUrl: server.databaseUrl,

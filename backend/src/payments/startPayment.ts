@@ -10,7 +10,7 @@ import type { Database } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { buildNewExpense, insertExpense } from '../expenses/saveExpense.ts';
 import { expenses } from '../expenses/tables.ts';
-import { type GroupWrite, lockGroup } from '../groups/lockGroup.ts';
+import { type GroupWrite, lockGroup, lockGroupWithoutChange } from '../groups/lockGroup.ts';
 import { getPerson } from '../groups/personQueries.ts';
 import { runWrite } from '../sync/runWrite.ts';
 import { CHECKOUT_TIMEOUT_MINUTES } from './expirePendingPayments.ts';
@@ -93,7 +93,7 @@ export async function startPayment(
 ): Promise<Checkout> {
   const { groupId, id: paymentId } = request;
   const { earlierCheckout, checkoutRequest } = await runWrite(dependencies, async (write) => {
-    const groupWrite = await lockGroup(write, userId, groupId);
+    const groupWrite = await lockGroupWithoutChange(write, userId, groupId);
     const payment = buildPendingPayment(groupWrite, request);
     return {
       earlierCheckout: await findEarlierCheckout(write.db, payment),
