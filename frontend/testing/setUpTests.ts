@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { setFontScale } from './setFontScale';
 
 configure({ asyncUtilTimeout: 20_000 });
 axios.defaults.adapter = 'http';
@@ -9,6 +10,9 @@ axios.defaults.adapter = 'http';
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React Native's Jest preset reports a width of 750 and a font scale of 2.
+beforeEach(() => setFontScale(1));
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -29,11 +33,15 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: () => 'tallygrove://',
-  getLinkingURL: jest.fn(),
-}));
+jest.mock('expo-linking', () => {
+  const getLinkingURL = jest.fn();
+  return {
+    ...jest.requireActual('expo-linking'),
+    createURL: () => 'tallygrove://',
+    getLinkingURL,
+    clearInitialURL: () => getLinkingURL.mockReturnValue(null),
+  };
+});
 
 // FlashList's own Jest setup does not work in 2.0.2. These give it a 390 × 844 screen of 76-high rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
