@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/ThemeContext';
 
 interface ModalOverlayProps {
@@ -9,6 +9,9 @@ interface ModalOverlayProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+/** iOS refuses to present another dialog or a picker while a dismissal is animating. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
@@ -21,7 +24,7 @@ export function ModalOverlay({ label, justify, onClose, children }: ModalOverlay
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       aria-label={label}
       onRequestClose={onClose}
     >

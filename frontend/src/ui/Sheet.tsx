@@ -5,8 +5,17 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import {
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import {
@@ -16,6 +25,7 @@ import {
   useSheetStyles,
 } from './SheetParts';
 import { type BaseInputProps, TextInputContext } from './TextInputContext';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 const HANDLE_HEIGHT = 24;
 const ESTIMATED_BODY_HEIGHT = 240;
@@ -38,22 +48,29 @@ function SheetHandle(): ReactNode {
   );
 }
 
+/** VoiceOver ignores the siblings of a modal view: the navigator and any sheet below this one. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** Subscribes only once, because the latest listener gets the event and must be the top sheet's. */
 function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }
 
-/**
- * A bottom sheet. Its content is mounted only while it is open, in a portal at the app's root: it has
- * the session and theme contexts, but not those of the screen (route, form).
- */
-export function Sheet({
+function SheetModal({
   title,
   isOpen,
   onClose,
@@ -71,8 +88,11 @@ export function Sheet({
   const [bodyHeight, setBodyHeight] = useState(ESTIMATED_BODY_HEIGHT);
   const [footerHeight, setFooterHeight] = useState(0);
   const contentHeight = HANDLE_HEIGHT + headerHeight + bodyHeight + footerHeight;
+  const sheetHeight = Math.round(isTall ? maxHeight : Math.min(contentHeight, maxHeight));
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
 
   useHardwareBack(isOpen, onClose);
+  useCloseOnBlur(isOpen, onClose);
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
@@ -91,18 +111,19 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
-      snapPoints={[isTall ? maxHeight : Math.min(contentHeight, maxHeight)]}
+      snapPoints={snapPoints}
       enableDynamicSizing={false}
       stackBehavior="push"
       topInset={insets.top}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
       backgroundStyle={styles.surface}
       onDismiss={handleDismiss}
     >
       <TextInputContext value={SheetTextInput}>
-        <Column grows aria-modal onAccessibilityEscape={onClose}>
+        <Column grows onAccessibilityEscape={onClose}>
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             <SheetHeader title={title} header={header} onClose={onClose} />
           </View>
@@ -123,4 +144,20 @@ export function Sheet({
       </TextInputContext>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet. Its content is mounted only while it is open, in a portal at the app's root: it has
+ * the session and theme contexts, but not those of the screen (route, form).
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setOpenCount(openCount + 1);
+  }
+
+  // Each opening mounts a new modal, because one that is still closing ignores `present`.
+  return openCount > 0 && <SheetModal key={openCount} {...props} />;
 }

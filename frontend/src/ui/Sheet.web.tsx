@@ -8,6 +8,7 @@ import {
   type SheetProps,
   useSheetStyles,
 } from './SheetParts';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 /** On the web a sheet is a dialog, which traps the keyboard focus and closes on Escape. */
 export function Sheet({
@@ -21,6 +22,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useSheetStyles();
   const maxHeight = useWindowDimensions().height * MAX_SHEET_HEIGHT_FRACTION;
+  useCloseOnBlur(isOpen, onClose);
   if (!isOpen) return null;
 
   return (

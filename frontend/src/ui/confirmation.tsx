@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -33,6 +33,8 @@ function answerConfirmation(isConfirmed: boolean): void {
 /** Shows a dialog and resolves to whether the user confirmed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);
+  // A browser's dialog returns the focus to the field when it closes.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise((resolve) =>
     useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
