@@ -7,29 +7,24 @@ import {
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getCameraPermissionsAsync,
-  getMediaLibraryPermissionsAsync,
   type ImagePickerAsset,
   type ImagePickerOptions,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 
 // Both libraries also run on the web, where the picker is a file input that needs no permission.
 
+/** `library` needs no permission: the system's picker gives the app only the chosen photo. */
 export type PhotoSource = 'camera' | 'library';
 
-export async function hasPhotoPermission(source: PhotoSource): Promise<boolean> {
-  const getPermission =
-    source === 'camera' ? getCameraPermissionsAsync : getMediaLibraryPermissionsAsync;
-  return (await getPermission()).granted;
+export async function hasCameraPermission(): Promise<boolean> {
+  return (await getCameraPermissionsAsync()).granted;
 }
 
-export async function requestPhotoPermission(source: PhotoSource): Promise<boolean> {
-  const requestPermission =
-    source === 'camera' ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
-  return (await requestPermission()).granted;
+export async function requestCameraPermission(): Promise<boolean> {
+  return (await requestCameraPermissionsAsync()).granted;
 }
 
 function throwInvalidImage(error: unknown): never {

@@ -9,9 +9,9 @@ import { OfflineNotice } from '../../components/OfflineNotice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { logError } from '../../platform/logError';
 import {
-  hasPhotoPermission,
+  hasCameraPermission,
   type PhotoSource,
-  requestPhotoPermission,
+  requestCameraPermission,
 } from '../../platform/photoPicker';
 import { useIsOffline } from '../../store/hooks';
 import { Button } from '../../ui/Button';
@@ -22,7 +22,7 @@ import { Sheet } from '../../ui/Sheet';
 
 interface PhotoSourceOptionsProps {
   onClose: () => void;
-  /** Called once the source's permission is granted. */
+  /** For the camera, called once its permission is granted. */
   onSelect: (source: PhotoSource) => void;
   /** Adds an option that removes the current photo. */
   onRemove?: () => void;
@@ -31,32 +31,32 @@ interface PhotoSourceOptionsProps {
 function PhotoSourceOptions({ onClose, onSelect, onRemove }: PhotoSourceOptionsProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const openSettings = useAsyncAction(() => Linking.openSettings());
   const selectSource = useAsyncAction(async (source: PhotoSource) => {
-    if (!(await requestPhotoPermission(source))) return setDeniedSource(source);
+    if (source === 'camera' && !(await requestCameraPermission())) return setIsCameraDenied(true);
     onClose();
     onSelect(source);
   });
 
   // The user can grant the permission in Settings and return to this sheet.
   useEffect(() => {
-    if (!deniedSource) return;
+    if (!isCameraDenied) return;
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
-      hasPhotoPermission(deniedSource).then((isGranted) => {
-        if (isGranted) setDeniedSource(null);
+      hasCameraPermission().then((isGranted) => {
+        if (isGranted) setIsCameraDenied(false);
       }, logError);
     });
     return () => subscription.remove();
-  }, [deniedSource]);
+  }, [isCameraDenied]);
 
   return (
     <>
       <OfflineNotice message={t('photos.offline')} />
-      {deniedSource && (
+      {isCameraDenied && (
         <>
-          <Notice tone="warning" icon={Lock} message={t(`photos.denied.${deniedSource}`)} />
+          <Notice tone="warning" icon={Lock} message={t('photos.denied.camera')} />
           <Button label={t('photos.openSettings')} onPress={openSettings.run} />
         </>
       )}
@@ -90,7 +90,7 @@ function PhotoSourceOptions({ onClose, onSelect, onRemove }: PhotoSourceOptionsP
   );
 }
 
-/** Offers the camera and the library, asks for the permission, and explains a denial. */
+/** Offers the camera and the library, asks for the camera permission, and explains a denial. */
 export function PhotoSourceSheet({
   title,
   isOpen,

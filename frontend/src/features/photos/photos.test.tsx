@@ -59,16 +59,27 @@ describe('the avatar', () => {
   });
 });
 
-describe.each([
-  ['camera', 'Camera', 'Take a photo', /isn’t allowed to use the camera/],
-  ['library', 'MediaLibrary', 'Choose from your photos', /isn’t allowed to see your photos/],
-])('a denied %s permission', (_source, permissionName, optionLabel, expectedMessage) => {
+it('opens the photo library without requesting a permission', async () => {
+  const { picker } = mockPhotoModules();
+  picker.requestCameraPermissionsAsync.mockClear();
+  await openAvatarSheet();
+
+  await press('Choose from your photos');
+  await screen.findByLabelText('Change your profile photo');
+
+  expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+describe('a denied camera permission', () => {
+  const expectedMessage = /isn’t allowed to use the camera/;
+
   async function denyPermission() {
     const { picker } = mockPhotoModules();
-    picker[`request${permissionName}PermissionsAsync`].mockResolvedValue({ granted: false });
+    picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     await openAvatarSheet();
     jest.mocked(AppState.addEventListener).mockClear();
-    await press(optionLabel);
+    await press('Take a photo');
     return picker;
   }
 
@@ -95,7 +106,7 @@ describe.each([
     const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
     const explanation = screen.getByText(expectedMessage);
 
-    picker[`get${permissionName}PermissionsAsync`].mockResolvedValue({ granted: true });
+    picker.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
     await act(async () => emitAppState('active'));
 
     expect(explanation).not.toBeOnTheScreen();

@@ -10,14 +10,13 @@ export function readReceiptFixture(): Promise<Buffer> {
 }
 
 /**
- * Grants both permissions and makes the picker return the receipt fixture. The test file must call
+ * Grants camera access and makes the picker return the receipt fixture. The test file must call
  * `jest.mock` for expo-file-system, expo-image-manipulator and expo-image-picker.
  */
 export function mockPhotoModules(size = { width: 3024, height: 4032 }) {
   const picker = jest.mocked(ImagePicker);
   const pickerResult = { canceled: false, assets: [{ uri: 'file:///picked.heic', ...size }] };
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   picker.launchCameraAsync.mockReset().mockResolvedValue(pickerResult);
   picker.launchImageLibraryAsync.mockReset().mockResolvedValue(pickerResult);
 
