@@ -26,16 +26,12 @@ export function getDeviceLanguage(): Language {
   );
 }
 
-const translationBackend: BackendModule = {
+const translationBackend = {
   type: 'backend',
+  callbackApi: false,
   init: () => undefined,
-  read(language, _namespace, callback) {
-    TRANSLATION_LOADERS[language]?.().then(
-      (translation) => callback(null, translation),
-      (error: Error) => callback(error, false),
-    ) ?? callback(null, {});
-  },
-};
+  read: (language: Language) => TRANSLATION_LOADERS[language](),
+} satisfies BackendModule;
 
 export const i18n = createInstance();
 
