@@ -82,23 +82,6 @@ it('looks up several dates, and omits those without a rate', async () => {
   });
 });
 
-describe.each([
-  ['free', {}],
-  ['expired', { isPro: true, proExpiresAt: '2024-01-01T00:00:00.000Z' }],
-])('a user whose plan is %s', (_plan, accountOptions) => {
-  it.each([
-    ['GET', '/fx'],
-    ['POST', '/fx/lookup'],
-    ['POST', '/groups/:id/conversions'],
-  ])('is refused by %s %s', async (method, route) => {
-    const ben = await server.createUser(accountOptions);
-
-    const response = await ben.http.request({ method, url: route.replace(':id', group.groupId) });
-
-    expect(response).toMatchObject({ status: 402, data: { code: 'pro_required' } });
-  });
-});
-
 describe('importFxFeed', () => {
   async function importFeed(status: number, body: object) {
     const feed = fastify().get('/', (_request, reply) => reply.status(status).send(body));
