@@ -1,6 +1,7 @@
 import { LIMITS } from '@tallygrove/core/limits';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
+import { makeWorkerUtils } from 'graphile-worker';
 import { activityEvents } from '../activity/tables.ts';
 import { attemptCounters, sessions, signInCodes } from '../auth/tables.ts';
 import { comments } from '../comments/tables.ts';
@@ -41,10 +42,32 @@ async function purgeGroupExpenses(
   await db.delete(expenses).where(isExpired);
 }
 
-/** Permanently deletes groups and expenses past the retention period, and expired sign-in records. */
-export async function purgeExpiredData({ db }: Dependencies, now: Date): Promise<void> {
+/** Uses one transaction a group, so that it never holds one group's lock while it waits for another. */
+async function purgeGroups(db: Database, deletedBefore: string): Promise<void> {
+  const isExpired = lt(groups.deletedAt, deletedBefore);
+  for (const { id } of await db.select({ id: groups.id }).from(groups).where(isExpired)) {
+    await db.delete(groups).where(and(eq(groups.id, id), isExpired));
+  }
+}
+
+/** The payload of an undeliverable email holds an address, and an invite code or a support message. */
+async function purgeFailedJobs({ pool }: Dependencies): Promise<void> {
+  const workerUtils = await makeWorkerUtils({ pgPool: pool });
+  try {
+    await workerUtils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+  } finally {
+    await workerUtils.release();
+  }
+}
+
+/**
+ * Permanently deletes groups and expenses past the retention period, expired sign-in records, and
+ * jobs that have used all their attempts.
+ */
+export async function purgeExpiredData(dependencies: Dependencies, now: Date): Promise<void> {
+  const { db } = dependencies;
   const deletedBefore = subDays(now, LIMITS.deletedItemRetentionDays).toISOString();
-  await db.delete(groups).where(lt(groups.deletedAt, deletedBefore));
+  await purgeGroups(db, deletedBefore);
 
   const affectedGroups = await db
     .selectDistinct({ groupId: expenses.groupId })
@@ -57,4 +80,5 @@ export async function purgeExpiredData({ db }: Dependencies, now: Date): Promise
   for (const table of [sessions, signInCodes, attemptCounters]) {
     await db.delete(table).where(lt(table.expiresAt, now.toISOString()));
   }
+  await purgeFailedJobs(dependencies);
 }
