@@ -1,19 +1,37 @@
-import { sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
 import { getOnlyRow } from '../db/getOnlyRow.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
+import { memberships } from '../groups/tables.ts';
+import { activityEvents } from './tables.ts';
 
-/** Every sync counts, so only this many of each group's latest events are examined. */
-const MAX_EVENTS_PER_GROUP = 100;
+/** Every sync counts, so this bounds both the count and the events examined in each group. */
+const MAX_EVENT_COUNT = 100;
+
+const getUnreadCountQuery = memoizeQuery((db) => {
+  const { groupId, actorId, changeSequence } = activityEvents;
+  const latestEvents = db
+    .select({ actorId })
+    .from(activityEvents)
+    .where(and(eq(groupId, memberships.groupId), gt(changeSequence, memberships.lastReadSequence)))
+    .orderBy(desc(changeSequence))
+    .limit(MAX_EVENT_COUNT)
+    .as('latest_events');
+  const unreadEvents = db
+    .select({ actorId: latestEvents.actorId })
+    .from(memberships)
+    .crossJoinLateral(latestEvents)
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        ne(latestEvents.actorId, memberships.personId),
+      ),
+    )
+    .limit(MAX_EVENT_COUNT)
+    .as('unread_events');
+  return db.select({ count: count() }).from(unreadEvents).prepare('count_unread_activity');
+});
 
 export async function countUnreadActivity(db: Database, userId: string): Promise<number> {
-  const { rows } = await db.execute<{ count: number }>(sql`
-    select count(*)::int
-    from memberships, lateral (
-      select actor_id from activity_events
-      where group_id = memberships.group_id and change_sequence > memberships.last_read_sequence
-      order by change_sequence desc
-      limit ${MAX_EVENTS_PER_GROUP}
-    ) latest_events
-    where memberships.user_id = ${userId} and latest_events.actor_id <> memberships.person_id`);
-  return getOnlyRow(rows).count;
+  return getOnlyRow(await getUnreadCountQuery(db).execute({ userId })).count;
 }

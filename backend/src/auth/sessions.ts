@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
 import type { Database } from '../db/database.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { sessions } from './tables.ts';
 
 export interface Session {
@@ -13,6 +14,7 @@ export interface Session {
 export const SESSION_LIFETIME_SECONDS = 365 * 24 * 60 * 60;
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_COLUMNS = { id: sessions.id, userId: sessions.userId };
+const IS_UNEXPIRED = gt(sessions.expiresAt, sql`now()`);
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
@@ -28,17 +30,29 @@ export async function createSession(db: Database, userId: string): Promise<strin
   return token;
 }
 
-export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [session] = await db
+const getSessionByTokenQuery = memoizeQuery((db) =>
+  db
     .select(SESSION_COLUMNS)
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), IS_UNEXPIRED))
+    .prepare('find_session_by_token'),
+);
+
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  const [session] = await getSessionByTokenQuery(db).execute({ tokenHash: hashToken(token) });
   return session;
 }
 
+const getSessionByIdQuery = memoizeQuery((db) =>
+  db
+    .select(SESSION_COLUMNS)
+    .from(sessions)
+    .where(and(eq(sessions.id, sql.placeholder('id')), IS_UNEXPIRED))
+    .prepare('find_session_by_id'),
+);
+
 export async function isSessionActive(db: Database, { id }: Session): Promise<boolean> {
-  const isActive = and(eq(sessions.id, id), gt(sessions.expiresAt, sql`now()`));
-  return (await db.$count(sessions, isActive)) > 0;
+  return (await getSessionByIdQuery(db).execute({ id })).length > 0;
 }
 
 export async function revokeSession(db: Database, { id }: Session): Promise<void> {

@@ -7,7 +7,7 @@ const MIN_ANALYZED_EXPENSE_COUNT = 1000;
 
 /** Copies every expense of a new group into a revision with the same id, within the database. */
 export async function insertFirstRevisions(
-  { db, group }: GroupWrite,
+  { db, group }: Pick<GroupWrite, 'db' | 'group'>,
   expenseCount: number,
 ): Promise<void> {
   // With the statistics of a nearly empty table, each foreign key check would scan the whole group.

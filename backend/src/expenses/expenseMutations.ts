@@ -28,9 +28,8 @@ import {
 } from '../recurring/scheduleSeries.ts';
 import type { Write } from '../sync/runWrite.ts';
 import { getExpense } from './getExpense.ts';
-import { buildRevisionRow } from './revisions.ts';
+import { buildRevisionRow, insertRevision } from './revisions.ts';
 import { buildNewExpense, insertExpense, saveExpenseVersion } from './saveExpense.ts';
-import { expenseRevisions } from './tables.ts';
 
 /** The new version, or the version conflict. */
 type VersionedResult = MutationResult | DomainError;
@@ -82,9 +81,10 @@ export async function updateExpense(
   if (conflict) {
     assertValidContent(edited);
     assertPeopleInGroup(getParticipantIds(edited), write.people);
-    await write.db
-      .insert(expenseRevisions)
-      .values({ ...buildRevisionRow(write, edited, 'edited'), isApplied: false });
+    await insertRevision(write.db, {
+      ...buildRevisionRow(write, edited, 'edited'),
+      isApplied: false,
+    });
     // History can apply this edit later, so its receipt must not be deleted as an unattached upload.
     if (edited.receiptUrl !== previous.receiptUrl) await attachReceipt(write, edited);
     return conflict;

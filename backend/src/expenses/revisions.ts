@@ -1,16 +1,21 @@
 import type { Expense, ExpenseRevision } from '@tallygrove/core/api/expenseSchemas';
 import { getExpenseContent } from '@tallygrove/core/expenses/expenseContent';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
 import type { Database } from '../db/database.ts';
+import { prepareInsert } from '../db/prepareInsert.ts';
 import type { GroupWrite } from '../groups/lockGroup.ts';
 import { expenseRevisions } from './tables.ts';
+
+const MAX_LISTED_REVISION_COUNT = 100;
+
+export const insertRevision = prepareInsert(expenseRevisions);
 
 export function buildRevisionRow(
   write: GroupWrite,
   expense: Expense,
   action: ExpenseRevision['action'],
-): typeof expenseRevisions.$inferInsert {
+): typeof expenseRevisions.$inferSelect {
   return {
     groupId: expense.groupId,
     expenseId: expense.id,
@@ -24,12 +29,14 @@ export function buildRevisionRow(
   };
 }
 
-/** Lists an expense's revisions, oldest first. */
-export function listRevisions(db: Database, expense: Expense): Promise<ExpenseRevision[]> {
+/** Lists an expense's latest revisions, oldest first. */
+export async function listRevisions(db: Database, expense: Expense): Promise<ExpenseRevision[]> {
   const { groupId, ...revisionColumns } = getTableColumns(expenseRevisions);
-  return db
+  const revisions = await db
     .select(revisionColumns)
     .from(expenseRevisions)
     .where(and(eq(groupId, expense.groupId), eq(expenseRevisions.expenseId, expense.id)))
-    .orderBy(expenseRevisions.version, expenseRevisions.id);
+    .orderBy(desc(expenseRevisions.version), desc(expenseRevisions.id))
+    .limit(MAX_LISTED_REVISION_COUNT);
+  return revisions.reverse();
 }

@@ -2,11 +2,24 @@ import type { Expense, ExpenseContent, ExpenseRevision } from '@tallygrove/core/
 import { DomainError } from '@tallygrove/core/errors';
 import { assertValidChange } from '@tallygrove/core/expenses/assertValidChange';
 import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
-import { and, eq } from 'drizzle-orm';
-import { type GroupWrite, updateGroup } from '../groups/lockGroup.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
+import { prepareInsert } from '../db/prepareInsert.ts';
+import type { GroupWrite } from '../groups/lockGroup.ts';
+import { groups } from '../groups/tables.ts';
 import { attachReceipt } from '../images/attachReceipt.ts';
-import { buildRevisionRow } from './revisions.ts';
-import { expenseRevisions, expenses } from './tables.ts';
+import { buildRevisionRow, insertRevision } from './revisions.ts';
+import { expenses } from './tables.ts';
+
+const insertExpenseRow = prepareInsert(expenses);
+
+const getUpdateTotalQuery = memoizeQuery((db) =>
+  db
+    .update(groups)
+    .set({ absoluteTotalMinor: sql`${sql.placeholder('absoluteTotalMinor')}` })
+    .where(eq(groups.id, sql.placeholder('groupId')))
+    .prepare('update_absolute_total'),
+);
 
 function getAbsoluteMinor({ deletedAt, amountMinor }: Expense): number {
   return deletedAt ? 0 : Math.abs(amountMinor);
@@ -25,7 +38,8 @@ export async function addToAbsoluteTotal(
       "the sum of a group's absolute amounts must be less than 2^53",
     );
   }
-  await updateGroup(write, { absoluteTotalMinor });
+  await getUpdateTotalQuery(write.db).execute({ groupId: write.group.id, absoluteTotalMinor });
+  write.group = { ...write.group, absoluteTotalMinor };
 }
 
 /** Builds version 1 of an expense, created by the write's actor at the write's sequence. */
@@ -54,10 +68,12 @@ export async function insertExpense(
 ): Promise<void> {
   assertValidChange(null, expense, write.people);
   await addToAbsoluteTotal(write, getAbsoluteMinor(expense));
-  await write.db
-    .insert(expenses)
-    .values({ ...expense, occurrenceIndex, changeSequence: write.group.changeSequence });
-  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, 'created'));
+  await insertExpenseRow(write.db, {
+    ...expense,
+    occurrenceIndex,
+    changeSequence: write.group.changeSequence,
+  });
+  await insertRevision(write.db, buildRevisionRow(write, expense, 'created'));
   await attachReceipt(write, expense);
 }
 
@@ -75,7 +91,7 @@ export async function saveExpenseVersion(
     .update(expenses)
     .set({ ...expense, changeSequence: write.group.changeSequence })
     .where(and(eq(expenses.groupId, expense.groupId), eq(expenses.id, expense.id)));
-  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, action));
+  await insertRevision(write.db, buildRevisionRow(write, expense, action));
   if (expense.receiptUrl !== previous.receiptUrl) await attachReceipt(write, expense);
   return expense;
 }

@@ -1,8 +1,9 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { people, personColumns } from './tables.ts';
 
 export function createGroupNotFoundError(groupId: string): DomainError {
@@ -12,12 +13,17 @@ export function createGroupNotFoundError(groupId: string): DomainError {
   );
 }
 
-export function listPeople(db: Database, groupId: string): Promise<Person[]> {
-  return db
+const getPeopleQuery = memoizeQuery((db) =>
+  db
     .select(personColumns)
     .from(people)
-    .where(eq(people.groupId, groupId))
-    .orderBy(people.id);
+    .where(eq(people.groupId, sql.placeholder('groupId')))
+    .orderBy(people.id)
+    .prepare('list_people'),
+);
+
+export function listPeople(db: Database, groupId: string): Promise<Person[]> {
+  return getPeopleQuery(db).execute({ groupId });
 }
 
 export function findMember(groupPeople: Person[], userId: string): Person | undefined {

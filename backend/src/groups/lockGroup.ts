@@ -2,6 +2,7 @@ import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import { eq, sql } from 'drizzle-orm';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import type { Write } from '../sync/runWrite.ts';
 import {
   assertGroupMember,
@@ -19,16 +20,24 @@ export interface GroupWrite extends Write {
   actor: Person;
 }
 
+const getIncrementSequenceQuery = memoizeQuery((db) =>
+  db
+    .update(groups)
+    .set({
+      changeSequence: sql`${groups.changeSequence} + 1`,
+      updatedAt: sql`coalesce(${sql.placeholder('updatedAt')}, ${groups.updatedAt})`,
+    })
+    .where(eq(groups.id, sql.placeholder('groupId')))
+    .returning()
+    .prepare('increment_change_sequence'),
+);
+
 async function incrementChangeSequence(
   write: Write,
   groupId: string,
-  updatedAt: string | undefined,
+  updatedAt: string | null,
 ): Promise<GroupRow> {
-  const [group] = await write.db
-    .update(groups)
-    .set({ changeSequence: sql`${groups.changeSequence} + 1`, updatedAt })
-    .where(eq(groups.id, groupId))
-    .returning();
+  const [group] = await getIncrementSequenceQuery(write.db).execute({ groupId, updatedAt });
   if (!group) throw createGroupNotFoundError(groupId);
   return group;
 }
@@ -123,7 +132,7 @@ export async function lockUserGroups(write: Write, userId: string): Promise<Grou
     .orderBy(memberships.groupId);
   const groupWrites: GroupWrite[] = [];
   for (const { groupId } of rows) {
-    const group = await incrementChangeSequence(write, groupId, undefined);
+    const group = await incrementChangeSequence(write, groupId, null);
     const people = await listPeople(write.db, groupId);
     // A concurrent write can remove the user until this one holds the group's lock.
     const actor = findMember(people, userId);

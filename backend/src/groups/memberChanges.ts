@@ -6,7 +6,6 @@ import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { convertToPlaceholder } from '@tallygrove/core/groups/placeholders';
 import { eq } from 'drizzle-orm';
 import { recordActivity } from '../activity/recordActivity.ts';
-import { expenses } from '../expenses/tables.ts';
 import { deleteClaim } from '../invitations/claims.ts';
 import { sendInvitationWithinLimit } from '../invitations/sendInvitation.ts';
 import { recurringSeries, seriesColumns } from '../recurring/tables.ts';
@@ -28,15 +27,12 @@ import {
   updatePerson,
 } from './personQueries.ts';
 import { revokeAccess } from './revokeAccess.ts';
+import { sumPersonEntries } from './sumPersonEntries.ts';
 import { departures } from './tables.ts';
 
 async function assertRemovable({ db, group }: GroupWrite, personId: string): Promise<void> {
-  const { currency, payers, shares, deletedAt, paymentStatus } = expenses;
   const entries = {
-    expenses: await db
-      .select({ currency, payers, shares, deletedAt, paymentStatus })
-      .from(expenses)
-      .where(eq(expenses.groupId, group.id)),
+    expenses: await sumPersonEntries(db, group.id, personId),
     series: await db
       .select(seriesColumns)
       .from(recurringSeries)

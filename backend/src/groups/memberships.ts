@@ -1,8 +1,9 @@
 import { DomainError } from '@tallygrove/core/errors';
 import { LIMITS } from '@tallygrove/core/limits';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { updateUser } from '../users/userQueries.ts';
 import type { GroupWrite } from './lockGroup.ts';
 import { type GroupRow, groups, memberships } from './tables.ts';
@@ -13,9 +14,8 @@ interface Membership {
   membershipNumber: number;
 }
 
-/** Lists the user's groups in id order, deleted ones included. */
-export function listMemberships(db: Database, userId: string): Promise<Membership[]> {
-  return db
+const getMembershipsQuery = memoizeQuery((db) =>
+  db
     .select({
       group: groups,
       personId: memberships.personId,
@@ -23,8 +23,14 @@ export function listMemberships(db: Database, userId: string): Promise<Membershi
     })
     .from(memberships)
     .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(eq(memberships.userId, userId))
-    .orderBy(memberships.groupId);
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .orderBy(memberships.groupId)
+    .prepare('list_memberships'),
+);
+
+/** Lists the user's groups in id order, deleted ones included. */
+export function listMemberships(db: Database, userId: string): Promise<Membership[]> {
+  return getMembershipsQuery(db).execute({ userId });
 }
 
 export async function addMembership(

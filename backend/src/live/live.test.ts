@@ -47,6 +47,15 @@ it('sends a hint on connect', async () => {
   expect(await readMessage(openSocket(await server.createUser()))).toBe('{"type":"changed"}');
 });
 
+it("closes a user's oldest socket when the 21st opens", async () => {
+  const ana = await server.createUser();
+  const closeCode = readCloseCode(await openIdleSocket(ana));
+
+  await Promise.all(Array.from({ length: 20 }, () => readMessage(openSocket(ana))));
+
+  expect(await closeCode).toBe(1006);
+});
+
 it('sends a hint when another member writes', async () => {
   const ana = await server.createUser();
   const ben = await server.createUser();

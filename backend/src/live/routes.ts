@@ -1,6 +1,7 @@
 import fastifyWebsocket from '@fastify/websocket';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/appTypes.ts';
+import { createSocketLimit } from './createSocketLimit.ts';
 import { startHeartbeat } from './startHeartbeat.ts';
 import { streamChangeHints } from './streamChangeHints.ts';
 
@@ -27,10 +28,12 @@ export async function registerLiveRoutes(app: App, dependencies: Dependencies): 
     if (request.headers.upgrade) request.socket.destroy();
   });
 
+  const trackSocket = createSocketLimit();
   app.get(
     '/live',
     { websocket: true, schema: { summary: 'Receive change hints over a WebSocket' } },
     (socket, { session }) => {
+      trackSocket(session.userId, socket);
       startHeartbeat(socket);
       streamChangeHints(dependencies, socket, session);
     },

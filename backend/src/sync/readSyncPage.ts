@@ -1,8 +1,9 @@
-import type { AccountData, GroupChanges, SyncPage } from '@tallygrove/core/api/syncSchemas';
+import type { AccountData, SyncPage } from '@tallygrove/core/api/syncSchemas';
 import { countUnreadActivity } from '../activity/countUnreadActivity.ts';
 import { listBudgets } from '../budgets/listBudgets.ts';
 import type { Database } from '../db/database.ts';
 import { getOnlyRow } from '../db/getOnlyRow.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { listMemberships } from '../groups/memberships.ts';
 import type { GroupRow } from '../groups/tables.ts';
 import { listInvitations } from '../invitations/listInvitations.ts';
@@ -10,10 +11,16 @@ import type { UserRow } from '../users/tables.ts';
 import { getUserRow, toUser } from '../users/userQueries.ts';
 import { type Cursor, encodeCursor, type GroupPosition } from './cursor.ts';
 import { readGroupChanges } from './readGroupChanges.ts';
+import { limitRangeSize } from './sequenceRange.ts';
+import { serializeWithArray } from './serializeWithArray.ts';
 import { syncEpoch } from './tables.ts';
 
-/** A sequence stamps at most one expense or comment, so this bounds the size of a page. */
+/** A sequence stamps at most one expense or comment, so this bounds the row count of a page. */
 const SEQUENCES_PER_PAGE = 2000;
+/** An itemized expense can have 800 kB, so a page also ends at about this size. */
+const BYTES_PER_PAGE = 8_000_000;
+
+const getEpochQuery = memoizeQuery((db) => db.select().from(syncEpoch).prepare('get_sync_epoch'));
 
 async function readAccountData(db: Database, user: UserRow): Promise<AccountData> {
   return {
@@ -30,43 +37,49 @@ function getStartSequence(group: GroupRow, position: GroupPosition | undefined):
   return isUsable ? position.sequence : 0;
 }
 
-/** `db` must be a snapshot transaction, so that the rows match the sequences in the new cursor. */
+/**
+ * Returns the JSON text of a `SyncPage`. `db` must be a snapshot transaction, so that the rows match
+ * the sequences in the new cursor.
+ */
 export async function readSyncPage(
   db: Database,
   userId: string,
   requestCursor: Cursor | null,
-): Promise<SyncPage> {
-  const { epoch } = getOnlyRow(await db.select().from(syncEpoch));
+): Promise<string> {
+  const { epoch } = getOnlyRow(await getEpochQuery(db).execute());
   const cursor = requestCursor?.epoch === epoch ? requestCursor : null;
   const user = await getUserRow(db, userId);
   const userMemberships = await listMemberships(db, userId);
 
-  const changes: GroupChanges[] = [];
+  const jsonChanges: string[] = [];
   const positions = new Map<number, GroupPosition>();
   let remainingSequenceCount = SEQUENCES_PER_PAGE;
+  let remainingByteCount = BYTES_PER_PAGE;
   let hasMore = false;
 
   for (const { group, membershipNumber } of userMemberships) {
-    const startSequence = getStartSequence(group, cursor?.positions.get(membershipNumber));
-    const endSequence = Math.min(group.changeSequence, startSequence + remainingSequenceCount);
-    if (endSequence > startSequence) {
-      changes.push({
-        ...(await readGroupChanges(db, group, startSequence, endSequence)),
-        isSnapshot: startSequence === 0,
-      });
+    let sequence = getStartSequence(group, cursor?.positions.get(membershipNumber));
+    const throughSequence = Math.min(group.changeSequence, sequence + remainingSequenceCount);
+    if (throughSequence > sequence && remainingByteCount > 0) {
+      const maxRange = { afterSequence: sequence, throughSequence };
+      const range = await limitRangeSize(db, group.id, maxRange, remainingByteCount);
+      const json = await readGroupChanges(db, group, range);
+      jsonChanges.push(json);
+      remainingByteCount -= json.length;
+      remainingSequenceCount -= range.throughSequence - sequence;
+      sequence = range.throughSequence;
     }
-    positions.set(membershipNumber, { sequence: endSequence, purgeCount: group.purgeCount });
-    remainingSequenceCount -= endSequence - startSequence;
-    hasMore ||= endSequence < group.changeSequence;
+    positions.set(membershipNumber, { sequence, purgeCount: group.purgeCount });
+    hasMore ||= sequence < group.changeSequence;
   }
 
-  return {
+  const fields: Omit<SyncPage, 'changes'> = {
     cursor: encodeCursor({ epoch, userSequence: user.userSequence, positions }),
     epoch,
     hasMore,
     account: cursor?.userSequence === user.userSequence ? null : await readAccountData(db, user),
     groupIds: userMemberships.map(({ group }) => group.id),
-    changes,
     unreadActivityCount: await countUnreadActivity(db, userId),
   };
+  return serializeWithArray(fields, 'changes', jsonChanges);
 }

@@ -1,9 +1,14 @@
 import { syncPageSchema, syncQuerySchema } from '@tallygrove/core/api/syncSchemas';
+import type { FastifyReply } from 'fastify';
 import { readSnapshot } from '../db/readSnapshot.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/appTypes.ts';
 import { decodeCursor } from './cursor.ts';
 import { readSyncPage } from './readSyncPage.ts';
+
+function sendJsonText(reply: FastifyReply, json: string): void {
+  reply.type('application/json; charset=utf-8').send(json);
+}
 
 export function registerSyncRoutes(app: App, { db }: Dependencies): void {
   app.get(
@@ -15,9 +20,13 @@ export function registerSyncRoutes(app: App, { db }: Dependencies): void {
         response: { 200: syncPageSchema },
       },
     },
-    async ({ session, query }) => {
+    async ({ session, query }, reply) => {
       const cursor = query.since ? decodeCursor(query.since) : null;
-      return readSnapshot(db, (snapshot) => readSyncPage(snapshot, session.userId, cursor));
+      const json = await readSnapshot(db, (snapshot) =>
+        readSyncPage(snapshot, session.userId, cursor),
+      );
+      sendJsonText(reply, json);
+      return reply;
     },
   );
 }

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import pg from 'pg';
 import type { Session } from '../auth/sessions.ts';
 import type { Database } from '../db/database.ts';
+import { prepareInsert } from '../db/prepareInsert.ts';
 import { unwrapQueryError } from '../db/unwrapQueryError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { runWrite, type Write } from './runWrite.ts';
@@ -24,6 +25,8 @@ interface MutationKey {
 
 /** A thrown DomainError rolls the transaction back. A returned one commits it, then is thrown. */
 type ApplyMutation = (write: Write, userId: string) => Promise<MutationResult | DomainError | void>;
+
+const insertOutcome = prepareInsert(mutationOutcomes);
 
 function toFinalRefusal(error: unknown): DomainError | null {
   if (error instanceof DomainError)
@@ -72,7 +75,7 @@ export async function runMutation(
     const result = (await applyMutation(write, session.userId)) ?? {};
     const newOutcome: MutationOutcome =
       result instanceof DomainError ? { error: result.toBody() } : { result };
-    await write.db.insert(mutationOutcomes).values({ ...key, outcome: newOutcome });
+    await insertOutcome(write.db, { ...key, outcome: newOutcome, createdAt: write.now });
     return newOutcome;
   }).catch((error: unknown) => resolveFailedMutation(dependencies.db, key, error));
 

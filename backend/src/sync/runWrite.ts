@@ -1,4 +1,5 @@
 import type { Database } from '../db/database.ts';
+import { runTransaction } from '../db/runTransaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 
 /** An open write transaction. */
@@ -18,7 +19,7 @@ export async function runWrite<Result>(
   applyWrite: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   const changedUserIds = new Set<string>();
-  const result = await db.transaction((transaction) =>
+  const result = await runTransaction(db, (transaction) =>
     applyWrite({
       db: transaction,
       now: new Date().toISOString(),

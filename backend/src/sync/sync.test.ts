@@ -6,6 +6,8 @@ import { eq } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { activityEvents } from '../activity/tables.ts';
+import { getExpense } from '../expenses/getExpense.ts';
+import { expenses } from '../expenses/tables.ts';
 import { groups } from '../groups/tables.ts';
 import { purgeExpiredData } from '../purge/purgeExpiredData.ts';
 import { decodeCursor, encodeCursor } from './cursor.ts';
@@ -47,6 +49,32 @@ describe('GET /sync', () => {
       { hasMore: true, changes: [{ isSnapshot: true, expenses: [{ description: 'Rent' }] }] },
       { hasMore: false, changes: [{ isSnapshot: false, expenses: [{ description: 'Milk' }] }] },
     ]);
+  });
+
+  it('ends a page of large expenses at about 8 MB', async () => {
+    for (const description of ['First', 'Second', 'Third'])
+      await ana.addExpense(group, { description });
+    const items = [{ name: 'x'.repeat(5_000_000), amountMinor: 1000, personIds: [] }];
+    await db.update(expenses).set({ items }).where(eq(expenses.groupId, group.groupId));
+
+    const firstPage = await fetchPage();
+
+    expect([firstPage, await fetchPage(firstPage.cursor)]).toMatchObject([
+      {
+        hasMore: true,
+        changes: [{ expenses: [{ description: 'First' }, { description: 'Second' }] }],
+      },
+      { hasMore: false, changes: [{ expenses: [{ description: 'Third' }] }] },
+    ]);
+  });
+
+  it('serializes every field of an expense as the server reads it', async () => {
+    const id = await ana.addExpense(group, { description: 'Café "Zoë" \\ 🍰', notes: 'a\nb' });
+    await ana.mutate(buildDeletion(group, id, 1));
+
+    const { changes } = await fetchPage();
+
+    expect(changes[0].expenses).toStrictEqual([await getExpense(db, group.groupId, id)]);
   });
 
   it('misses no row while 12 writers commit concurrently', async () => {

@@ -6,6 +6,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { uuidv7 } from 'uuidv7';
 import type { Database } from '../db/database.ts';
 import { getOnlyRow } from '../db/getOnlyRow.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import type { Write } from '../sync/runWrite.ts';
 import { type UserRow, users } from './tables.ts';
 
@@ -14,8 +15,16 @@ export function toUser(row: UserRow): User {
   return { ...fields, hasPassword: passwordHash !== null, isPro: isProActive(row, new Date()) };
 }
 
+const getUserQuery = memoizeQuery((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_user'),
+);
+
 export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
-  const [row] = await db.select().from(users).where(eq(users.id, userId));
+  const [row] = await getUserQuery(db).execute({ userId });
   if (!row) throw new DomainError('unauthenticated', `userId (${userId}) no longer exists`);
   return row;
 }
