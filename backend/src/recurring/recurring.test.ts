@@ -115,6 +115,47 @@ it('reschedules when the recurrence of future bills changes', async () => {
   expect((await fetchSchedule()).nextDueDate).toBe('2127-02-14');
 });
 
+/** Creates a monthly bill and returns the mutation that changes its future copies. */
+async function buildSeriesEdit(options) {
+  await ana.addExpense(group, MONTHLY_RENT);
+  const [{ id: seriesId, groupId }] = (await ana.fetchGroup(group.groupId)).series;
+  const { content } = buildCreation(group, { ...MONTHLY_RENT, date: '2127-02-28', ...options });
+  return { type: 'updateSeries', groupId, seriesId, content };
+}
+
+it('applies a series edit to future copies only', async () => {
+  await ana.mutate(await buildSeriesEdit({ amountMinor: 2000 }));
+  await runJobOn('2127-02-28');
+  expect(await fetchAmounts()).toEqual([1000, 2000]);
+});
+
+it('keeps the day of the month after a series edit', async () => {
+  await ana.mutate(await buildSeriesEdit({ amountMinor: 2000 }));
+  await runJobOn('2127-02-28');
+  expect((await fetchSchedule()).nextDueDate).toBe('2127-03-31');
+});
+
+it.each([
+  ['weekly', '2127-02-07'],
+  ['none', null],
+])('reschedules a series edit with recurrence %s to %s', async (recurrence, expectedDate) => {
+  await ana.mutate(await buildSeriesEdit({ recurrence }));
+  expect((await fetchSchedule()).nextDueDate).toBe(expectedDate);
+});
+
+it('does not restart a stopped series with a series edit', async () => {
+  const edit = await buildSeriesEdit({ recurrence: 'weekly' });
+  await ana.mutate({ type: 'stopSeries', groupId: edit.groupId, seriesId: edit.seriesId });
+  await ana.mutate(edit);
+  expect((await fetchSchedule()).nextDueDate).toBeNull();
+});
+
+it('refuses a series edit with a person of another group', async () => {
+  const [paidBy] = (await ana.createGroup()).personIds;
+  const { data } = await ana.sendMutation(await buildSeriesEdit({ paidBy }));
+  expect(data.code).toBe('person_not_in_group');
+});
+
 it('skips the periods that passed while the group was deleted', async () => {
   vi.setSystemTime('2020-01-31T12:00:00Z');
   await ana.addExpense(group, { recurrence: 'monthly', date: '2020-01-31' });

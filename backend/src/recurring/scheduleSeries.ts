@@ -4,7 +4,11 @@ import type {
   UpdateExpenseRequest,
 } from '@tallygrove/core/api/expenseSchemas';
 import { DomainError } from '@tallygrove/core/errors';
+import { assertPeopleInGroup } from '@tallygrove/core/expenses/assertValidChange';
+import { assertValidContent } from '@tallygrove/core/expenses/assertValidContent';
+import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import { LIMITS } from '@tallygrove/core/limits';
+import { applyTemplateEdit } from '@tallygrove/core/recurrence/applyTemplateEdit';
 import { assertValidTemplate } from '@tallygrove/core/recurrence/assertValidTemplate';
 import { countDueCopies } from '@tallygrove/core/recurrence/countDueCopies';
 import { getNextDueDate } from '@tallygrove/core/recurrence/getNextDueDate';
@@ -63,6 +67,20 @@ export async function startSeries(
   });
   if (pastCopyCount > 0) await enqueueJob(write.db, 'createDueCopies', {});
   return id;
+}
+
+/** Changes the copies that a series has yet to create, and no existing expense. */
+export async function editSeries(
+  write: GroupWrite,
+  seriesId: string,
+  content: ExpenseContent,
+): Promise<void> {
+  const series = await getSeries(write, seriesId);
+  assertValidContent(content);
+  assertPeopleInGroup(getParticipantIds(content), write.people);
+  const template = buildTemplate(write, content);
+  const today = getDateInTimeZone(write.now, series.timeZone);
+  await updateSeries(write, seriesId, applyTemplateEdit(series, template, today));
 }
 
 export async function stopSeries(

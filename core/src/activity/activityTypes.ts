@@ -9,6 +9,7 @@ export const ACTIVITY_TYPES = [
   'payment_confirmed',
   'payment_failed',
   'comment_added',
+  'series_edited',
   'series_stopped',
   'member_added',
   'member_joined',

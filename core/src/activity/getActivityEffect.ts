@@ -36,7 +36,8 @@ export function getActivityEffect(
   { type, entry }: ActivityItem,
   viewerId: string,
 ): ActivityEffect | null {
-  if (!entry || type === 'comment_added' || type === 'series_stopped') return null;
+  if (!entry || type === 'comment_added' || type === 'series_edited' || type === 'series_stopped')
+    return null;
   return {
     key: getEffectKey(entry, viewerId, type === 'expense_deleted'),
     amountMinor: entry.payment ? entry.amountMinor : Math.abs(entry.netMinor),

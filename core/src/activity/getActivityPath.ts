@@ -9,7 +9,7 @@ export function getActivityPath(
   { group, people }: Pick<GroupData, 'group' | 'people'>,
 ): string {
   if (group.deletedAt) return '/account/deleted';
-  if (type === 'series_stopped') return `/group/${group.id}/repeating`;
+  if (type === 'series_edited' || type === 'series_stopped') return `/group/${group.id}/repeating`;
   if (entry) return `/expense/${entry.id}`;
   const friend = group.isPrivatePair && people.find(({ id }) => id !== viewerId);
   return friend ? `/friend/${getFriendId(friend)}` : `/group/${group.id}`;

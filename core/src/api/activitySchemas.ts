@@ -22,7 +22,9 @@ export const activityEventSchema = z.object({
 const activityEntrySchema = expenseContentSchema
   .pick({ kind: true, description: true, amountMinor: true, currency: true })
   .extend({
-    id: idSchema.describe('Id of the expense, or of the series for `series_stopped`.'),
+    id: idSchema.describe(
+      'Id of the expense, or of the series for `series_edited` and `series_stopped`.',
+    ),
     netMinor: z.int().describe('What the caller paid minus what the caller owes.'),
     payment: z
       .object({ fromPersonId: idSchema, toPersonId: idSchema })

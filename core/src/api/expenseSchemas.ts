@@ -161,6 +161,9 @@ export type DeleteExpenseRequest = z.infer<typeof deleteExpenseQuerySchema>;
 export const restoreExpenseRequestSchema = groupIdSchema.extend({ baseVersion: versionSchema });
 export type RestoreExpenseRequest = z.infer<typeof restoreExpenseRequestSchema>;
 
+export const updateSeriesRequestSchema = groupIdSchema.extend({ content: expenseContentSchema });
+export type UpdateSeriesRequest = z.infer<typeof updateSeriesRequestSchema>;
+
 export const createSettlementRequestSchema = z.object({
   payments: z
     .array(groupIdSchema.extend({ id: idSchema, content: expenseContentSchema }))

@@ -1,10 +1,12 @@
 import type { Expense, ExpenseContent } from '../api/expenseSchemas.ts';
 import type { CreateGroupRequest, Group } from '../api/groupSchemas.ts';
 import type { GroupData } from '../api/syncSchemas.ts';
+import { toCalendarDate } from '../dates/calendarDate.ts';
 import { buildExpense } from '../expenses/buildExpense.ts';
 import { applyDeletion, applyEdit, applyRestoration } from '../expenses/expenseTransitions.ts';
 import { buildGroup } from '../groups/buildGroup.ts';
 import { buildPerson, buildUserPerson, type UserProfile } from '../groups/buildPerson.ts';
+import { applyTemplateEdit } from '../recurrence/applyTemplateEdit.ts';
 import type { Mutation, VersionedMutation } from './mutations.ts';
 
 export interface MutationContext {
@@ -118,6 +120,13 @@ function getChangedRows(
         expenses: updateById(data.expenses, mutation.id, (expense) =>
           changeExpense(expense, mutation, context),
         ),
+      };
+    case 'updateSeries':
+      return {
+        series: updateById(data.series, mutation.seriesId, (series) => ({
+          ...series,
+          ...applyTemplateEdit(series, mutation.content, toCalendarDate(new Date(createdAt))),
+        })),
       };
     case 'stopSeries':
       return {

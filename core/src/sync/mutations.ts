@@ -5,6 +5,7 @@ import type {
   DeleteExpenseRequest,
   RestoreExpenseRequest,
   UpdateExpenseRequest,
+  UpdateSeriesRequest,
 } from '../api/expenseSchemas.ts';
 import type {
   CreateGroupRequest,
@@ -36,6 +37,7 @@ export type Mutation =
   | ({ type: 'createExpense' } & CreateExpenseRequest)
   | ({ type: 'createSettlement' } & CreateSettlementRequest)
   | VersionedMutation
+  | ({ type: 'updateSeries'; seriesId: string } & UpdateSeriesRequest)
   | { type: 'stopSeries'; groupId: string; seriesId: string }
   | ({ type: 'createComment' } & CreateCommentRequest);
 
@@ -61,6 +63,7 @@ export function getMutationTargetIds(mutation: Mutation): string[] {
       return [mutation.person.id];
     case 'renamePerson':
       return [mutation.personId];
+    case 'updateSeries':
     case 'stopSeries':
       return [mutation.seriesId];
     default:

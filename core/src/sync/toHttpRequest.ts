@@ -50,6 +50,10 @@ export function toHttpRequest(mutation: Mutation): HttpRequest {
       const { type, id, ...data } = mutation;
       return { method: 'POST', url: `/expenses/${id}/restore`, data };
     }
+    case 'updateSeries': {
+      const { type, seriesId, ...data } = mutation;
+      return { method: 'PATCH', url: `/series/${seriesId}`, data };
+    }
     case 'stopSeries':
       return {
         method: 'POST',

@@ -99,6 +99,15 @@ export const EXPENSE_ROUTES: RouteTable = {
       body: buildComment(scenario, await scenario.creator.addExpense(scenario)),
     }),
   },
+  'PATCH /series/:id': {
+    access: 'member',
+    async prepare(scenario) {
+      const { creator, groupId } = scenario;
+      await creator.addExpense(scenario, { date: FUTURE_DATE, recurrence: 'monthly' });
+      const [{ id, template }] = (await creator.fetchGroup(groupId)).series;
+      return { params: { id }, body: { groupId, content: template } };
+    },
+  },
   'POST /series/:id/stop': {
     access: 'member',
     async prepare(scenario) {

@@ -15,6 +15,8 @@ interface EntryFormParams {
   friendId?: string;
   /** Edits this entry. */
   expenseId?: string;
+  /** Edits the future copies of this series in the group `groupId`. */
+  seriesId?: string;
   duplicateOfId?: string;
   /** Corrects this refused queue entry. */
   queueEntryId?: string;

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { NetworkError } from '../api/errors';
 import { throwStorageError } from '../sync/StorageError';
 import type { GeneratedFile, RemoteFile } from './fileTypes';
+import { throwDownloadError } from './throwDownloadError';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Writes bytes, so that no native string conversion can drop a leading byte-order mark. */
@@ -29,10 +29,6 @@ export async function shareGeneratedFile({ name, type, chunks }: GeneratedFile):
 /** Downloads straight to disk, so the file's size does not affect the app's memory. */
 export async function shareRemoteFile({ name, type, url, headers }: RemoteFile): Promise<void> {
   const file = new File(Paths.cache, name);
-  try {
-    await File.downloadFileAsync(url, file, { headers, idempotent: true });
-  } catch (error) {
-    throw new NetworkError('unreachable', `download of ${url} failed: ${String(error)}`);
-  }
+  await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(throwDownloadError);
   await shareAsync(file.uri, { ...type, dialogTitle: name });
 }

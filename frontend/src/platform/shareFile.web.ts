@@ -1,5 +1,5 @@
-import { NetworkError } from '../api/errors';
 import type { GeneratedFile, RemoteFile } from './fileTypes';
+import { throwDownloadError } from './throwDownloadError';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Safari reads the object URL only after the user confirms the download. */
@@ -29,8 +29,6 @@ export async function shareGeneratedFile({ name, type, chunks }: GeneratedFile):
 }
 
 export async function shareRemoteFile(file: RemoteFile): Promise<void> {
-  const blob = await fetchBlob(file).catch((error: unknown) => {
-    throw new NetworkError('unreachable', `download of ${file.url} failed: ${String(error)}`);
-  });
+  const blob = await fetchBlob(file).catch(throwDownloadError);
   saveBlob(blob, file.name);
 }

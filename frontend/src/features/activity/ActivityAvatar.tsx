@@ -34,6 +34,7 @@ const TYPE_ICONS: Record<ActivityType, LucideIcon> = {
   payment_confirmed: Check,
   payment_failed: X,
   comment_added: MessageCircle,
+  series_edited: Repeat,
   series_stopped: Repeat,
   member_added: UserRoundPlus,
   member_joined: UserRoundPlus,
