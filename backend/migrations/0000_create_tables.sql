@@ -296,7 +296,7 @@ CREATE INDEX "subscriptions_refresh_at_index" ON "subscriptions" USING btree ("r
 CREATE UNIQUE INDEX "budgets_user_id_category_id_currency_index" ON "budgets" USING btree ("user_id","category_id","currency");--> statement-breakpoint
 CREATE INDEX "comments_group_id_change_sequence_index" ON "comments" USING btree ("group_id","change_sequence");--> statement-breakpoint
 CREATE INDEX "comments_group_id_expense_id_index" ON "comments" USING btree ("group_id","expense_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "expenses_group_id_change_sequence_index" ON "expenses" USING btree ("group_id","change_sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "expenses_group_id_change_sequence_index" ON "expenses" USING btree ("group_id","change_sequence") WHERE change_sequence is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "expenses_group_id_series_id_occurrence_index_index" ON "expenses" USING btree ("group_id","series_id","occurrence_index") WHERE occurrence_index is not null;--> statement-breakpoint
 CREATE INDEX "expenses_deleted_at_index" ON "expenses" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "expenses_created_at_index" ON "expenses" USING btree ("created_at") WHERE payment_status = 'pending';--> statement-breakpoint
@@ -304,6 +304,7 @@ CREATE INDEX "fx_rates_quote_date_index" ON "fx_rates" USING btree ("quote","dat
 CREATE INDEX "departures_user_id_index" ON "departures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_index" ON "memberships" USING btree ("group_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_user_id_group_id_index" ON "people" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE INDEX "people_email_index" ON "people" USING btree ("email") WHERE email is not null;--> statement-breakpoint
 CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invite_codes_group_id_index" ON "invite_codes" USING btree ("group_id");--> statement-breakpoint
