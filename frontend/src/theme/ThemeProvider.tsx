@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
@@ -12,6 +13,7 @@ export function ThemeProvider({
 }: PropsWithChildren<{ preference: ThemePreference }>): ReactNode {
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = preference === 'system' ? systemThemeName : preference;
+  const systemBarStyle = themeName === 'dark' ? 'light' : 'dark';
 
   useEffect(() => setSystemColorScheme(preference), [preference]);
   useEffect(() => {
@@ -20,7 +22,8 @@ export function ThemeProvider({
 
   return (
     <ThemeContext value={themeName}>
-      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       {children}
     </ThemeContext>
   );
