@@ -34,7 +34,14 @@ subscribe('fastify.initialization', ({ fastify }) => {
 });
 
 const server = await startTestServer({
-  settings: { metricsToken: 'metrics-secret' },
+  // These settings register the optional routes.
+  settings: {
+    metricsToken: 'metrics-secret',
+    appLinks: {
+      ios: { appId: 'ABCDE12345.com.example.app' },
+      android: { packageName: 'com.example.app', certificateFingerprints: [] },
+    },
+  },
   services: { receiptScanner: emptyReceiptScanner },
 });
 afterAll(server.close);

@@ -18,6 +18,8 @@ export const ACCOUNT_ROUTES: RouteTable = {
   'GET /ready': { access: 'public' },
   'GET /server-info': { access: 'public' },
   'GET /openapi.json': { access: 'public' },
+  'GET /.well-known/apple-app-site-association': { access: 'public' },
+  'GET /.well-known/assetlinks.json': { access: 'public' },
   'GET /metrics': { access: 'secret' },
   'POST /auth/code': {
     access: 'public',
