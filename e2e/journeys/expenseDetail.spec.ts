@@ -1,3 +1,5 @@
+import { createTestPayment } from '@tallygrove/core/testing/factories';
+import { requestRemoval } from '@tallygrove/dev/testing/memberRequests';
 import type { TestServer } from '@tallygrove/dev/testing/startTestServer';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -73,4 +75,24 @@ test('Group detail shows its first expense at 390×844 without scrolling', async
   await page.setViewportSize({ width: 390, height: 844 });
 
   await expect(page.getByRole('button', { name: 'Taxi' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a settled member can be removed once future rent excludes them', async ({
+  openApp,
+  server,
+}) => {
+  const ana = await server.createUser();
+  const group = await ana.createGroup({ placeholderNames: ['Ben', 'Cleo'] });
+  const [anaId = '', , cleoId = ''] = group.personIds;
+  await ana.addExpense(group, { amountMinor: 150_000, recurrence: 'monthly', date: '2150-01-01' });
+  await ana.addExpense(group, createTestPayment(cleoId, anaId, 50_000));
+  const page = await openApp(ana, `/group/${group.groupId}/repeating`);
+
+  await page.getByRole('button', { name: 'Change', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Cleo' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect
+    .poll(async () => (await requestRemoval(ana, group.groupId, cleoId)).status)
+    .toBe(200);
 });

@@ -131,3 +131,16 @@ test('typing continues after an operator from the operator row', async ({ openAp
 
   await expect(page.getByText('= $18.50')).toBeVisible();
 });
+
+test('no month heading covers the group card after an expense is added', async ({
+  openApp,
+  server,
+}) => {
+  const { ana, groupPath } = await createFlat(server);
+  const page = await openApp(ana, groupPath);
+
+  await startExpense(page, '10');
+  await saveAndShowBalances(page);
+
+  await expect(page.getByRole('heading', { name: /^\w+ \d{4}$/ })).toHaveCount(1);
+});

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { buildTransferContent } from '@tallygrove/core/expenses/expenseContent';
-import { createTestContent } from '@tallygrove/core/testing/factories';
 import type { TestServer } from '@tallygrove/dev/testing/startTestServer';
+import { buildComment, buildEdit } from '@tallygrove/dev/testing/testMutations';
 import { checkScreen } from '../support/checkScreen.ts';
 import { createLargeGroup } from '../support/createLargeGroup.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -15,34 +14,19 @@ async function createFlat(server: TestServer) {
 
 test('an expense with history and comments is accessible', async ({ openApp, server }) => {
   const { ana, ben, group } = await createFlat(server);
-  const { groupId, personIds } = group;
+  const { personIds } = group;
   const expenseId = await ana.addExpense(group, { amountMinor: 8400, categoryId: 'food' });
-  const content = createTestContent({
+  const edit = buildEdit(group, expenseId, 1, {
     amountMinor: 7308,
     currency: 'EUR',
     categoryId: 'food',
     notes: 'Includes the tip.',
-    paidBy: personIds[0],
     splitMode: 'shares',
     shares: personIds.map((personId, index) => ({ personId, value: index + 1 })),
     convertedFrom: { currency: 'USD', amountMinor: 8400, rate: 0.87, rateDate: '2027-01-04' },
   });
-  await ben.mutate({
-    type: 'updateExpense',
-    id: expenseId,
-    groupId,
-    baseVersion: 1,
-    content,
-    seriesScope: 'single',
-    timeZone: 'UTC',
-  });
-  await ben.mutate({
-    type: 'createComment',
-    id: randomUUID(),
-    groupId,
-    expenseId,
-    text: 'I had the wine, so I took two shares.',
-  });
+  await ben.mutate(edit);
+  await ben.mutate(buildComment(group, expenseId, 'I had the wine, so I took two shares.'));
   const page = await openApp(ana, `/expense/${expenseId}`);
   await page.getByText(t('expenseDetail.history.byYou.created')).waitFor();
   await checkScreen(page, 'expense');
@@ -112,18 +96,10 @@ test('a repeating bill and its deletion sheet are accessible', async ({ openApp,
 
 test('Unsent changes is accessible in each state', async ({ openApp, server }) => {
   const { ana, ben, group } = await createFlat(server);
-  const { groupId, personIds } = group;
+
   const expenseId = await ana.addExpense(group);
   const editAsBen = (baseVersion: number, amountMinor: number) =>
-    ben.mutate({
-      type: 'updateExpense',
-      id: expenseId,
-      groupId,
-      baseVersion,
-      content: createTestContent({ amountMinor, paidBy: personIds[0], splitBetween: personIds }),
-      seriesScope: 'single',
-      timeZone: 'UTC',
-    });
+    ben.mutate(buildEdit(group, expenseId, baseVersion, { amountMinor }));
   await editAsBen(1, 2000);
   const page = await openApp(ana, `/expense/${expenseId}`);
   await page.getByRole('button', { name: t('expenseDetail.history.revert') }).click();

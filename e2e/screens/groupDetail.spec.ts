@@ -21,6 +21,13 @@ test('Group detail and its sheets are accessible', async ({ openApp, sample }) =
   await page.getByRole('button', { name: t('navigation.RecurringBills') }).click();
   await page.getByText(t('expenseDetail.series.stop')).first().waitFor();
   await checkScreen(page, 'recurring-bills');
+
+  await page
+    .getByRole('button', { name: t('expenseDetail.series.change'), exact: true })
+    .first()
+    .click();
+  await page.getByRole('textbox', { name: t('expenseForm.amount'), exact: true }).waitFor();
+  await checkScreen(page, 'series-form');
 });
 
 test('a group with 15 members and large amounts is accessible', async ({ openApp, server }) => {

@@ -1,7 +1,7 @@
 import { SPLIT_MODES, type SplitMode } from '@tallygrove/core/expenses/expenseEnums';
 import type { TestUser } from '@tallygrove/dev/testing/testUser';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { i18n } from '../src/i18n/i18n';
 import { createUser } from './backend';
 import { fillField, press } from './renderApp';
@@ -40,9 +40,4 @@ export function waitForExpense(testUser: TestUser, expected: object = {}) {
 
 export function listOwedMinor({ shares }: { shares: { owedMinor: number }[] }): number[] {
   return shares.map(({ owedMinor }) => owedMinor);
-}
-
-/** React Native's Jest preset reports a font scale of 2. */
-export function setFontScale(fontScale: number): void {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 }

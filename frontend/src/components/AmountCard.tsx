@@ -4,7 +4,7 @@ import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { formatAmountInput } from '../i18n/amountInput';
-import { FONT_FAMILIES } from '../theme/tokens';
+import { FONT_FAMILIES, TEXT_STYLES } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { BareInput } from '../ui/BareInput';
 import { Card } from '../ui/Card';
@@ -13,7 +13,8 @@ import { FieldError, useFieldStyles } from '../ui/Field';
 import { Row } from '../ui/layout';
 import { useSheetState } from '../ui/useSheetState';
 import { AmountOperatorRow } from './AmountOperatorRow';
-import { CurrencySheet } from './CurrencySheet';
+import { AmountResult } from './AmountResult';
+import { type CurrencySelection, CurrencySheet } from './CurrencySheet';
 
 const MAX_FONT_SIZE = 44;
 const MIN_FONT_SIZE = 16;
@@ -26,11 +27,14 @@ interface AmountCardProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   value: string;
   onChangeText: (text: string) => void;
   currency: string;
-  onChangeCurrency: (currency: string) => void;
+  /** Without it the currency is fixed. */
+  onChangeCurrency?: (currency: string) => void;
   error?: string;
 }
 
 const styles = StyleSheet.create({
+  // As tall as the result, so that the input stays in place when one appears.
+  header: { minHeight: TEXT_STYLES.rowTitle.lineHeight, rowGap: 0 },
   input: { flex: 1, minHeight: 60, fontFamily: FONT_FAMILIES.title, fontVariant: ['tabular-nums'] },
 });
 
@@ -38,6 +42,27 @@ const styles = StyleSheet.create({
 function getFontSize(text: string, inputWidth: number): number {
   const fittingSize = Math.floor(inputWidth / (Math.max(1, text.length) * DIGIT_WIDTH_FRACTION));
   return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingSize));
+}
+
+function CurrencyChip({ value, onSelect }: CurrencySelection): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheetState();
+  return (
+    <>
+      <Chip
+        label={value}
+        trailingIcon={ChevronDown}
+        accessibilityLabel={`${t('shared.currency.label')}: ${value}`}
+        onPress={sheet.open}
+      />
+      <CurrencySheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        value={value}
+        onSelect={onSelect}
+      />
+    </>
+  );
 }
 
 /** The large amount input with its currency button and operators. Children appear below them. */
@@ -51,9 +76,7 @@ export function AmountCard({
   ...inputProps
 }: AmountCardProps): ReactNode {
   const { value, onChangeText } = inputProps;
-  const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
-  const currencySheet = useSheetState();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [inputWidth, setInputWidth] = useState(Infinity);
@@ -66,9 +89,12 @@ export function AmountCard({
 
   return (
     <Card style={[isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
-      <AppText aria-hidden variant="label" color="secondaryText">
-        {label}
-      </AppText>
+      <Row wraps justify="space-between" style={styles.header}>
+        <AppText aria-hidden variant="label" color="secondaryText">
+          {label}
+        </AppText>
+        <AmountResult text={value} currency={currency} />
+      </Row>
       <Row>
         <BareInput
           ref={inputRef}
@@ -83,22 +109,17 @@ export function AmountCard({
           onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
           style={[styles.input, { fontSize: getFontSize(value, inputWidth) }]}
         />
-        <Chip
-          label={currency}
-          icon={ChevronDown}
-          accessibilityLabel={`${t('shared.currency.label')}: ${currency}`}
-          onPress={currencySheet.open}
-        />
+        {onChangeCurrency ? (
+          <CurrencyChip value={currency} onSelect={onChangeCurrency} />
+        ) : (
+          <AppText variant="rowTitle" color="secondaryText">
+            {currency}
+          </AppText>
+        )}
       </Row>
       <FieldError message={error} />
-      <AmountOperatorRow text={value} currency={currency} onPressOperator={typeOperator} />
+      <AmountOperatorRow onPressOperator={typeOperator} />
       {children}
-      <CurrencySheet
-        isOpen={currencySheet.isOpen}
-        onClose={currencySheet.close}
-        value={currency}
-        onSelect={onChangeCurrency}
-      />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { Money } from '@tallygrove/core/balances/calculateBalances';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/layout';
 import { getBalanceColor, MoneyText } from './MoneyText';
@@ -33,13 +34,19 @@ export function LabelledAmounts({
 }
 
 interface BalanceSummaryProps {
-  /** The user's non-zero balances. Positive is owed to the user. */
+  /** One person's non-zero balances. Positive is owed to them. */
   balances: Money[];
+  /** The labels default to those for the user. */
   owedLabel?: string;
+  owingLabel?: string;
 }
 
-/** The right-hand side of a group or friend row: one line per currency. */
-export function BalanceSummary({ balances, owedLabel }: BalanceSummaryProps): ReactNode {
+/** The right-hand side of a group, friend or member row: one line per currency. */
+export function BalanceSummary({
+  balances,
+  owedLabel,
+  owingLabel,
+}: BalanceSummaryProps): ReactNode {
   const { t } = useTranslation();
   if (balances.length === 0)
     return (
@@ -48,13 +55,13 @@ export function BalanceSummary({ balances, owedLabel }: BalanceSummaryProps): Re
       </AppText>
     );
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={balances.length > 1 && { paddingVertical: SPACING.xs }}>
       <LabelledAmounts
         label={owedLabel ?? t('shared.balance.youAreOwed')}
         amounts={balances.filter(({ amountMinor }) => amountMinor > 0)}
       />
       <LabelledAmounts
-        label={t('shared.balance.youOwe')}
+        label={owingLabel ?? t('shared.balance.youOwe')}
         amounts={balances.filter(({ amountMinor }) => amountMinor < 0)}
       />
     </Column>

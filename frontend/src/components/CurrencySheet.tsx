@@ -1,7 +1,6 @@
 import { getCurrencySymbol } from '@tallygrove/core/money/currencies';
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { getCurrencyName } from '../i18n/getCurrencyName';
@@ -13,14 +12,13 @@ import { RADII, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
+import { SearchSheet } from '../ui/SearchSheet';
 import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 import { searchCurrencies } from './searchCurrencies';
 
 const MAX_RECENT_COUNT = 5;
 
-interface CurrencySelection {
+export interface CurrencySelection {
   value: string;
   onSelect: (currency: string) => void;
 }
@@ -114,39 +112,21 @@ export function CurrencySheet({
   onSelect,
 }: CurrencySelection & { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-
-  function closeSheet(): void {
-    setQuery('');
-    onClose();
-  }
 
   function selectCurrency(currency: string): void {
-    closeSheet();
+    onClose();
     onSelect(currency);
   }
 
-  const searchLabel = t('shared.currency.search');
-  const searchField = (
-    <TextField
-      label={searchLabel}
-      hidesLabel
-      placeholder={searchLabel}
-      icon={Search}
-      onChangeText={setQuery}
-      autoCorrect={false}
-      returnKeyType="search"
-    />
-  );
   return (
-    <Sheet
+    <SearchSheet
       title={t('shared.currency.label')}
+      searchLabel={t('shared.currency.search')}
       isOpen={isOpen}
-      onClose={closeSheet}
-      isTall
-      header={searchField}
-    >
-      <CurrencyList query={query} value={value} onSelect={selectCurrency} />
-    </Sheet>
+      onClose={onClose}
+      renderResults={(query) => (
+        <CurrencyList query={query} value={value} onSelect={selectCurrency} />
+      )}
+    />
   );
 }

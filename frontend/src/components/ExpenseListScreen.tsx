@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import type { GroupExpense } from '../store/selectors';
 import { createThemedStyles } from '../theme/ThemeContext';
@@ -17,6 +18,8 @@ interface ExpenseListScreenProps {
   header?: ReactElement;
   emptyState: ReactElement;
   showsGroup?: boolean;
+  /** For a friend's list, their person id by group id. */
+  friendPersonIds?: ReadonlyMap<string, string>;
   /** Replaces `ExpenseRow`, for example to add swipe actions. */
   rowComponent?: ComponentType<ExpenseRowProps>;
 }
@@ -36,6 +39,7 @@ export function ExpenseListScreen({
   header,
   emptyState,
   showsGroup,
+  friendPersonIds,
   rowComponent: RowComponent = ExpenseRow,
 }: ExpenseListScreenProps): ReactNode {
   const styles = useStyles();
@@ -43,13 +47,15 @@ export function ExpenseListScreen({
   const { formatMonth } = useFormatters();
   const refreshControl = useSyncRefreshControl();
   const { items, headingIndexes } = useMemo(() => buildMonthItems(entries), [entries]);
+  // A browser does not lay out a covered screen, where FlashList would pin a heading over the header.
+  const hasLayout = useIsFocused() || Platform.OS !== 'web';
 
   return (
     <ListScreen
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => typeof item}
-      stickyHeaderIndices={headingIndexes}
+      stickyHeaderIndices={hasLayout ? headingIndexes : undefined}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
@@ -63,7 +69,12 @@ export function ExpenseListScreen({
           </View>
         ) : (
           <View style={styles.row}>
-            <RowComponent view={item.view} expense={item.expense} showsGroup={showsGroup} />
+            <RowComponent
+              view={item.view}
+              expense={item.expense}
+              showsGroup={showsGroup}
+              friendPersonId={friendPersonIds?.get(item.expense.groupId)}
+            />
           </View>
         )
       }

@@ -3,8 +3,9 @@ import type { Money } from '@tallygrove/core/balances/calculateBalances';
 import { getNetMinor } from '@tallygrove/core/balances/personAmounts';
 import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import { affectsBalances } from '@tallygrove/core/expenses/expenseStatus';
+import { listEntryDebts } from '@tallygrove/core/repayment/directDebts';
+import { getNetTransferMinor } from '@tallygrove/core/repayment/transfers';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import { useFormatters } from '../i18n/useFormatters';
@@ -15,10 +16,10 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row, SplitRow } from '../ui/layout';
 import { CategoryTile } from './CategoryTile';
-import { getExpenseSummary, getExpenseTitle } from './expenseText';
+import { ExpenseBadges } from './ExpenseBadges';
+import { getEffectKey, getExpenseCaption, getExpenseTitle } from './expenseText';
 import { getBalanceColor, MoneyText } from './MoneyText';
 import { getGroupTitle } from './personNames';
-import { SyncBadge } from './SyncBadge';
 
 /** A longer amount leaves too little width for the description beside it. */
 const MAX_TRAILING_AMOUNT_LENGTH = 11;
@@ -33,21 +34,27 @@ interface ExpenseEffect {
   amount?: Money & { color: ColorName };
 }
 
-function getExpenseEffect({ view, expense }: GroupExpense): ExpenseEffect {
+/** Returns what the entry makes `friendPersonId`, or else everyone, owe the user. */
+function getOwedToUserMinor({ view, expense }: GroupExpense, friendPersonId?: string): number {
+  if (!friendPersonId) return getNetMinor(expense, view.me.id);
+  const parties = { fromPersonId: friendPersonId, toPersonId: view.me.id };
+  return getNetTransferMinor(listEntryDebts(expense), parties);
+}
+
+function getExpenseEffect({ view, expense }: GroupExpense, friendPersonId?: string): ExpenseEffect {
   const { currency, amountMinor } = expense;
   if (expense.kind === 'payment') {
     const color = affectsBalances(expense) ? 'text' : 'secondaryText';
     return { amount: { currency, amountMinor, color } };
   }
 
-  const netMinor = getNetMinor(expense, view.me.id);
+  const netMinor = getOwedToUserMinor({ view, expense }, friendPersonId);
   if (netMinor === 0) {
     const isInvolved = getParticipantIds(expense).has(view.me.id);
     return { label: i18n.t(`shared.expenseRow.${isInvolved ? 'noBalance' : 'notInvolved'}`) };
   }
-  const creditKey = amountMinor < 0 ? 'youGetBack' : 'youLent';
   return {
-    label: i18n.t(`shared.expenseRow.${netMinor > 0 ? creditKey : 'youOwe'}`),
+    label: i18n.t(`shared.expenseRow.${getEffectKey(expense, netMinor)}`),
     amount: { currency, amountMinor: Math.abs(netMinor), color: getBalanceColor(netMinor) },
   };
 }
@@ -82,8 +89,8 @@ function EffectLayout({ label, amount, children }: PropsWithChildren<ExpenseEffe
 export interface ExpenseRowProps extends GroupExpense {
   /** For a list that mixes groups. */
   showsGroup?: boolean;
-  /** Runs before the detail screen opens, for example to close a sheet. */
-  onOpen?: () => void;
+  /** Limits the effect to the debt between the user and this person. */
+  friendPersonId?: string;
 }
 
 /** One expense, IOU or payment with its effect on the user. A tap opens its detail. */
@@ -91,41 +98,27 @@ export const ExpenseRow = memo(function ExpenseRow({
   view,
   expense,
   showsGroup,
-  onOpen,
+  friendPersonId,
 }: ExpenseRowProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const { paymentStatus } = expense;
 
-  function openDetail(): void {
-    onOpen?.();
-    navigation.navigate('ExpenseDetail', { expenseId: expense.id });
-  }
+  const openDetail = (): void => navigation.navigate('ExpenseDetail', { expenseId: expense.id });
 
   return (
     <Card onPress={openDetail} style={styles.card}>
       <CategoryTile categoryId={expense.categoryId} kind={expense.kind} />
       <Column grows>
-        <EffectLayout {...getExpenseEffect({ view, expense })}>
+        <EffectLayout {...getExpenseEffect({ view, expense }, friendPersonId)}>
           <AppText variant="strong" numberOfLines={2}>
             {getExpenseTitle(view, expense)}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {[
-              formatters.formatDayAndMonth(expense.date),
-              getExpenseSummary(view, expense, formatters),
-            ].join(' · ')}
+            {getExpenseCaption(view, expense, formatters)}
           </AppText>
           <Row wraps gap="xs">
             {showsGroup && <Badge label={getGroupTitle(view)} />}
-            {paymentStatus === 'pending' && (
-              <Badge tone="warning" label={t('shared.paymentStatuses.pending')} />
-            )}
-            {paymentStatus === 'failed' && (
-              <Badge tone="negative" label={t('shared.paymentStatuses.failed')} />
-            )}
-            <SyncBadge syncState={view.syncStates.get(expense.id)} />
+            <ExpenseBadges view={view} expense={expense} />
           </Row>
         </EffectLayout>
       </Column>

@@ -6,6 +6,7 @@ import { type ColorName, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/toke
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type ButtonVariant = 'primary' | 'bordered' | 'ghost' | 'destructive' | 'destructiveGhost';
 
@@ -18,7 +19,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   disabled?: boolean;
-  /** Shares a row's width with its siblings. */
+  /** Shares a row's width with its siblings. On a narrow screen it omits `icon`, so that two fit. */
   grows?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -68,6 +69,7 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const color = CONTENT_COLORS[variant];
+  const isCompact = useIsNarrowScreen() && grows;
   return (
     <Touchable
       onPress={onPress}
@@ -83,7 +85,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} />}
+      {icon && !isBusy && !isCompact && <Icon icon={icon} color={color} />}
       <AppText variant="button" color={color} align="center">
         {label}
       </AppText>

@@ -12,6 +12,7 @@ interface ChipProps {
   onPress: () => void;
   icon?: LucideIcon;
   leading?: ReactNode;
+  trailingIcon?: LucideIcon;
   isSelected?: boolean;
   /** `radio` and `checkbox` announce `isSelected`. */
   role?: 'button' | 'radio' | 'checkbox';
@@ -46,6 +47,7 @@ export function Chip({
   onPress,
   icon,
   leading,
+  trailingIcon,
   isSelected = false,
   role = 'button',
   accessibilityLabel,
@@ -67,6 +69,7 @@ export function Chip({
         <AppText variant="chip" color={color}>
           {label}
         </AppText>
+        {trailingIcon && <Icon icon={trailingIcon} size={18} color={color} />}
       </View>
     </Touchable>
   );

@@ -5,9 +5,9 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, SplitRow } from './layout';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface ChoiceRowProps {
@@ -68,12 +68,7 @@ export function ChoiceRow({
       {leading}
       <Column grows>
         <SplitRow trailing={trailing}>
-          <AppText variant="strong">{title}</AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <RowText title={title} subtitle={subtitle} />
         </SplitRow>
       </Column>
     </Touchable>

@@ -17,6 +17,7 @@ interface EmptyStateProps {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: SPACING.xl, paddingHorizontal: SPACING.lg },
+  action: { paddingHorizontal: SPACING.lg },
 });
 
 /** The card for an empty, finished or failed view, with the next action. */
@@ -32,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { type ColorName, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, SplitRow } from './layout';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -55,14 +56,7 @@ export function ListRow({
       {icon ? <Icon icon={icon} size={22} color={color ?? 'primary'} /> : leading}
       <Column grows>
         <SplitRow trailing={trailingContent}>
-          <AppText variant="strong" color={color}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <RowText title={title} subtitle={subtitle} color={color} />
         </SplitRow>
       </Column>
     </>

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryTile } from '../../components/CategoryTile';
 import { getExpenseTitle } from '../../components/expenseText';
 import { getGroupTitle } from '../../components/personNames';
-import { useAsyncAction } from '../../components/useAsyncAction';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSession } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
@@ -14,13 +12,13 @@ import { Row } from '../../ui/layout';
 import { restoreExpense } from '../expenseDetail/expenseCommands';
 import { DeletedItemHeader } from './DeletedItemHeader';
 import type { DeletedItem } from './listDeletedItems';
+import { RestoreButton } from './RestoreButton';
 
 export function DeletedExpenseCard({ view, expense, deletedAt }: Required<DeletedItem>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
   const { formatMoney } = useFormatters();
-  const restoration = useAsyncAction(() => restoreExpense(session, expense.id));
   const title = getExpenseTitle(view, expense);
 
   return (
@@ -32,13 +30,7 @@ export function DeletedExpenseCard({ view, expense, deletedAt }: Required<Delete
         deletedAt={deletedAt}
       />
       <Row wraps>
-        <Button
-          grows
-          icon={RotateCcw}
-          label={t('deletedItems.restore')}
-          accessibilityLabel={t('deletedItems.restoreItem', { title })}
-          onPress={restoration.run}
-        />
+        <RestoreButton title={title} onRestore={() => restoreExpense(session, expense.id)} />
         <Button
           grows
           variant="bordered"

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { toCalendarDate } from '@tallygrove/core/dates/calendarDate';
 import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import Download from 'lucide-react-native/icons/download';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { getGroupTitle, getPersonName } from '../../components/personNames';
-import { useAsyncAction } from '../../components/useAsyncAction';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSession } from '../../session/SessionContext';
 import { AppText } from '../../ui/AppText';
@@ -19,6 +17,7 @@ import { useSheetState } from '../../ui/useSheetState';
 import { ExportSheet } from '../csv/ExportSheet';
 import { DeletedItemHeader } from './DeletedItemHeader';
 import type { DeletedItem } from './listDeletedItems';
+import { RestoreButton } from './RestoreButton';
 
 export function DeletedGroupCard({ view, deletedAt }: DeletedItem): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function DeletedGroupCard({ view, deletedAt }: DeletedItem): ReactNode {
   const title = getGroupTitle(view);
   const canRestore = hasCreatorRights(group, me.id);
 
-  const restoration = useAsyncAction(async () => {
+  async function restoreGroup(): Promise<void> {
     await engine.enqueueMutation({ type: 'restoreGroup', groupId });
     showToast(t('deletedItems.groupRestored', { title }), {
       action: {
@@ -39,7 +38,7 @@ export function DeletedGroupCard({ view, deletedAt }: DeletedItem): ReactNode {
         onPress: () => navigation.navigate('GroupDetail', { groupId }, { pop: true }),
       },
     });
-  });
+  }
 
   return (
     <Card gap="md">
@@ -57,15 +56,7 @@ export function DeletedGroupCard({ view, deletedAt }: DeletedItem): ReactNode {
         </AppText>
       )}
       <Row wraps>
-        {canRestore && (
-          <Button
-            grows
-            icon={RotateCcw}
-            label={t('deletedItems.restore')}
-            accessibilityLabel={t('deletedItems.restoreItem', { title })}
-            onPress={restoration.run}
-          />
-        )}
+        {canRestore && <RestoreButton title={title} onRestore={restoreGroup} />}
         <Button
           grows
           variant="bordered"

@@ -1,6 +1,7 @@
 import type { Share } from '@tallygrove/core/api/expenseSchemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleRowGroup } from '../../components/CollapsibleRowGroup';
 import { MoneyText } from '../../components/MoneyText';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
@@ -10,7 +11,6 @@ import type { GroupExpense } from '../../store/selectors';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { CollapsibleRowGroup } from './CollapsibleRowGroup';
 
 const COLLAPSED_PERSON_COUNT = 5;
 

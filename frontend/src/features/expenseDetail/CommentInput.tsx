@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useFormatters } from '../../i18n/useFormatters';
+import { validateText } from '../../components/validateText';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useServices, useSession } from '../../session/SessionContext';
 import { IconButton } from '../../ui/IconButton';
@@ -22,10 +22,9 @@ export function CommentInput({ expense, onSent }: CommentInputProps): ReactNode 
   const { t } = useTranslation();
   const { engine } = useSession();
   const { generateId } = useServices();
-  const { formatNumber } = useFormatters();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
-  const isTooLong = text.length > LIMITS.commentLength;
+  const textError = validateText(text, LIMITS.commentLength);
   useDiscardGuard(text !== '');
 
   const submission = useAsyncAction(async () => {
@@ -48,18 +47,14 @@ export function CommentInput({ expense, onSent }: CommentInputProps): ReactNode 
       placeholder={t('expenseDetail.comments.input')}
       value={draft}
       onChangeText={setDraft}
-      error={
-        isTooLong
-          ? t('expenseDetail.comments.tooLong', { limit: formatNumber(LIMITS.commentLength) })
-          : submission.errorMessage
-      }
+      error={textError ?? submission.errorMessage}
       style={styles.input}
       trailing={
         <IconButton
           icon={SendHorizontal}
           color="primary"
           label={t('expenseDetail.comments.send')}
-          disabled={text === '' || isTooLong}
+          disabled={text === '' || textError !== undefined}
           onPress={submission.run}
         />
       }

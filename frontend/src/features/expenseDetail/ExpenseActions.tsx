@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FORM_SCREEN_NAMES } from '../../components/formScreenNames';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSession } from '../../session/SessionContext';
 import type { GroupExpense } from '../../store/selectors';
@@ -14,7 +15,6 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { restoreExpense } from './expenseCommands';
-import { FORM_SCREEN_NAMES } from './formScreenNames';
 import { useExpenseDeletion } from './useExpenseDeletion';
 
 export function ExpenseActions({ view, expense }: GroupExpense): ReactNode {

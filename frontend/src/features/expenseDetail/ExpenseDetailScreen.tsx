@@ -1,6 +1,7 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,7 +12,6 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { DeletedGroupScreen } from '../groupDetail/DeletedGroupScreen';
 import { ReceiptSection } from '../receipts/ReceiptSection';
 import { AllocationSections } from './AllocationSections';
 import { CommentInput } from './CommentInput';

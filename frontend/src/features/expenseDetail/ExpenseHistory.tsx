@@ -5,6 +5,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleRowGroup } from '../../components/CollapsibleRowGroup';
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useSession } from '../../session/SessionContext';
@@ -12,7 +13,6 @@ import { useAppState, useIsOffline } from '../../store/hooks';
 import type { GroupExpense } from '../../store/selectors';
 import { Notice } from '../../ui/Notice';
 import { SkeletonRows } from '../../ui/SkeletonRows';
-import { CollapsibleRowGroup } from './CollapsibleRowGroup';
 import { HistoryRow } from './HistoryRow';
 
 const COLLAPSED_REVISION_COUNT = 3;

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatConversionRate } from '../../components/formatConversionRate';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupExpense } from '../../store/selectors';
 import { IconCircle } from '../../ui/IconCircle';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
-import { formatConversionRate } from './formatConversionRate';
 
 /** The rows that lead to the expense's group and to its currency conversion. */
 export function ExpenseLinks({ view: { group }, expense }: GroupExpense): ReactNode {

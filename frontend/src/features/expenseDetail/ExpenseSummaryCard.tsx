@@ -4,17 +4,16 @@ import { affectsBalances } from '@tallygrove/core/expenses/expenseStatus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryTile } from '../../components/CategoryTile';
-import { getExpenseSummary, getExpenseTitle } from '../../components/expenseText';
-import { getBalanceColor } from '../../components/MoneyText';
+import { ExpenseBadges } from '../../components/ExpenseBadges';
+import { getEffectKey, getExpenseSummary, getExpenseTitle } from '../../components/expenseText';
+import { getBalanceColor, MoneyText } from '../../components/MoneyText';
 import { getPersonName } from '../../components/personNames';
-import { SyncBadge } from '../../components/SyncBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupExpense } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-import { LargeMoneyText } from './LargeMoneyText';
 
 function BalanceEffect({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
@@ -22,8 +21,7 @@ function BalanceEffect({ view, expense }: GroupExpense): ReactNode {
   const netMinor = getNetMinor(expense, view.me.id);
   if (netMinor === 0 || expense.kind === 'payment' || expense.deletedAt) return null;
 
-  const creditKey = expense.amountMinor < 0 ? 'youGetBack' : 'youLent';
-  const key = netMinor > 0 ? creditKey : 'youOwe';
+  const key = getEffectKey(expense, netMinor);
   return (
     <AppText variant="strong" color={getBalanceColor(netMinor)}>
       {t(`expenseDetail.${key}`, { amount: formatMoney(Math.abs(netMinor), expense.currency) })}
@@ -34,7 +32,7 @@ function BalanceEffect({ view, expense }: GroupExpense): ReactNode {
 export function ExpenseSummaryCard({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { kind, currency, categoryId, paymentStatus, createdBy } = expense;
+  const { kind, currency, categoryId, createdBy } = expense;
   const subject =
     kind === 'expense'
       ? t(`shared.categories.${categoryId}`)
@@ -55,19 +53,14 @@ export function ExpenseSummaryCard({ view, expense }: GroupExpense): ReactNode {
       </Row>
       <Column gap="xs">
         <Row wraps>
-          <LargeMoneyText
+          <MoneyText
+            variant="title"
             color={affectsBalances(expense) ? 'text' : 'secondaryText'}
             amountMinor={Math.abs(expense.amountMinor)}
             currency={currency}
           />
           {expense.amountMinor < 0 && <Badge tone="positive" label={t('expenseDetail.refund')} />}
-          {paymentStatus === 'pending' && (
-            <Badge tone="warning" label={t('shared.paymentStatuses.pending')} />
-          )}
-          {paymentStatus === 'failed' && (
-            <Badge tone="negative" label={t('shared.paymentStatuses.failed')} />
-          )}
-          <SyncBadge syncState={view.syncStates.get(expense.id)} />
+          <ExpenseBadges view={view} expense={expense} />
         </Row>
         <BalanceEffect view={view} expense={expense} />
         <AppText variant="caption" color="secondaryText">

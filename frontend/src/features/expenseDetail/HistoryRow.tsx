@@ -18,7 +18,7 @@ import { Button } from '../../ui/Button';
 import { requestConfirmation } from '../../ui/confirmation';
 import { Column, Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
-import { applyConflictedEntry } from '../unsentChanges/applyConflictedEntry';
+import { applyConflictedEntry } from './applyConflictedEntry';
 import { ContentChanges } from './ContentChanges';
 import { replaceExpenseContent } from './expenseCommands';
 

@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ExpenseRow, type ExpenseRowProps } from '../../components/ExpenseRow';
+import { FORM_SCREEN_NAMES } from '../../components/formScreenNames';
 import { useColors } from '../../theme/ThemeContext';
 import { type ColorName, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
-import { FORM_SCREEN_NAMES } from './formScreenNames';
 import { useExpenseDeletion } from './useExpenseDeletion';
 
 const styles = StyleSheet.create({

@@ -4,11 +4,11 @@ import {
   getPersonAmountMinor,
   listContentChanges,
 } from '@tallygrove/core/history/listContentChanges';
+import { formatConversionRate } from '../../components/formatConversionRate';
 import { getPersonName } from '../../components/personNames';
 import { i18n } from '../../i18n/i18n';
 import type { Formatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
-import { formatConversionRate } from './formatConversionRate';
 
 export interface ContentVersions {
   view: GroupView;

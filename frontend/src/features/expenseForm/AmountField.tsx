@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountCard } from '../../components/AmountCard';
 import { parseAmountInput, validatePositiveAmount } from '../../i18n/amountInput';
+import { isEdit } from './resolveEntrySource';
 import type { EntryFormState } from './useEntryForm';
 
 /** The other errors also describe unfinished input, such as `12+`, so they wait for Save. */
@@ -35,7 +36,7 @@ export function AmountField({ entry }: { entry: EntryFormState }): ReactNode {
       currency={draft.currency}
       onChangeCurrency={(currency) => updateDraft({ currency })}
       error={showsError ? validatePositiveAmount(field.value, draft.currency) : undefined}
-      autoFocus={!source.edited}
+      autoFocus={!isEdit(source)}
       returnKeyType="next"
       submitBehavior="submit"
       onSubmitEditing={() => form.setFocus('description')}

@@ -75,7 +75,9 @@ export function DetailChips({ entry }: { entry: EntryFormState }): ReactNode {
             onChange={(categoryId) => updateDraft({ categoryId })}
           />
         )}
-        <DateChip value={draft.date} onChange={(date) => updateDraft({ date })} />
+        {!entry.source.editedSeries && (
+          <DateChip value={draft.date} onChange={(date) => updateDraft({ date })} />
+        )}
         <RecurrenceChip
           value={draft.recurrence}
           onChange={(recurrence) => updateDraft({ recurrence })}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@tallygrove/core/limits';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { validateText } from '../../components/validateText';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
-import { OptionSheet } from '../../ui/OptionSheet';
 import { Screen } from '../../ui/Screen';
 import { useSheetState } from '../../ui/useSheetState';
 import { AmountField } from './AmountField';
@@ -14,17 +14,17 @@ import { EntryHeader } from './EntryHeader';
 import { EntryReceiptField } from './EntryReceiptField';
 import { IouFields } from './IouFields';
 import { PayerSection } from './PayerSection';
-import type { EntrySource } from './resolveEntrySource';
+import { type EntrySource, isEdit } from './resolveEntrySource';
+import { SeriesEditNotice } from './SeriesEditNotice';
+import { SeriesScopeSheet } from './SeriesScopeSheet';
 import { SplitSection } from './SplitSection';
 import { TargetSheet } from './TargetSheet';
 import { useEntryForm } from './useEntryForm';
 import { useSaveEntry } from './useSaveEntry';
-import { validateText } from './validateText';
 
 const ADD_TITLE_KEYS = { expense: 'navigation.ExpenseForm', iou: 'navigation.IouForm' } as const;
-const SERIES_SCOPES = ['single', 'future'] as const;
 
-/** Adds, edits, duplicates or corrects an expense or an IOU. */
+/** Adds, edits, duplicates or corrects an expense or an IOU, or edits the template of a series. */
 export function EntryForm({ source }: { source: EntrySource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,7 +39,8 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
     onMissingSeriesScope: scopeSheet.open,
   });
 
-  const title = t(source.edited ? `expenseForm.editTitles.${kind}` : ADD_TITLE_KEYS[kind]);
+  const editSubject = source.editedSeries ? 'series' : kind;
+  const title = t(isEdit(source) ? `expenseForm.editTitles.${editSubject}` : ADD_TITLE_KEYS[kind]);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   function validateDescription(description: string): string | undefined {
@@ -56,6 +57,9 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
     >
       <Column gap="md">
         <EntryHeader entry={entry} onChooseTarget={targetSheet.open} />
+        {source.editedSeries && (
+          <SeriesEditNotice series={source.editedSeries} recurrence={entry.draft.recurrence} />
+        )}
         {kind === 'iou' && <IouFields entry={entry} onChooseTarget={targetSheet.open} />}
         <AmountField entry={entry} />
         <Column gap="sm">
@@ -81,7 +85,9 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
         placeholder={t('expenseForm.notesPlaceholder')}
         multiline
       />
-      {view && <EntryReceiptField entry={entry} onChangeUploading={setIsUploading} />}
+      {view && !source.editedSeries && (
+        <EntryReceiptField entry={entry} onChangeUploading={setIsUploading} />
+      )}
       <TargetSheet
         kind={kind}
         isOpen={targetSheet.isOpen}
@@ -89,18 +95,7 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
         selectedGroupId={view?.group.id}
         onSelect={entry.changeTarget}
       />
-      <OptionSheet
-        title={t('expenseForm.repeat.scopeTitle')}
-        isOpen={scopeSheet.isOpen}
-        onClose={scopeSheet.close}
-        options={SERIES_SCOPES.map((value) => ({
-          value,
-          label: t(`expenseForm.repeat.${value}`),
-          subtitle: t(`expenseForm.repeat.${value}Hint`),
-        }))}
-        value={undefined}
-        onSelect={save.run}
-      />
+      <SeriesScopeSheet isOpen={scopeSheet.isOpen} onClose={scopeSheet.close} onSelect={save.run} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { PersonAvatar } from '../../components/PersonAvatar';
-import { getGroupTitle } from '../../components/personNames';
+import { findPairFriend, getGroupTitle } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
 import { RADII, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -13,13 +13,16 @@ import { Column, Row } from '../../ui/layout';
 import { Segments } from '../../ui/Segments';
 import { SelectField } from '../../ui/SelectField';
 import { Touchable } from '../../ui/Touchable';
+import { isEdit } from './resolveEntrySource';
 import type { EntryFormState } from './useEntryForm';
 
 const ENTRY_KINDS = ['expense', 'iou'] as const;
 
 const styles = StyleSheet.create({
+  // The segments grow only when they wrap onto a line of their own.
+  kind: { flexGrow: 1, maxWidth: '100%' },
   target: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexBasis: 130,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
@@ -29,13 +32,10 @@ const styles = StyleSheet.create({
 
 function TargetSummary({ view, isEditable }: { view: GroupView; isEditable: boolean }): ReactNode {
   const { t } = useTranslation();
+  const friend = findPairFriend(view);
   return (
     <Row>
-      {view.group.isPrivatePair ? (
-        <PersonAvatar person={view.people.find(({ id }) => id !== view.me.id)} />
-      ) : (
-        <GroupThumbnail group={view.group} size={40} />
-      )}
+      {friend ? <PersonAvatar person={friend} /> : <GroupThumbnail group={view.group} size={40} />}
       <Column grows>
         <Row gap="xs">
           <AppText variant="caption" color="secondaryText">
@@ -85,7 +85,7 @@ export function EntryHeader({
       </Column>
     );
   }
-  if (entry.source.edited) return <TargetSummary view={view} isEditable={false} />;
+  if (isEdit(entry.source)) return <TargetSummary view={view} isEditable={false} />;
   return (
     <Row wraps>
       <Touchable
@@ -95,7 +95,7 @@ export function EntryHeader({
       >
         <TargetSummary view={view} isEditable />
       </Touchable>
-      {kindSegments}
+      <Column style={styles.kind}>{kindSegments}</Column>
     </Row>
   );
 }

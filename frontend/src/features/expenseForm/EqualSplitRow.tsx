@@ -1,15 +1,14 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
-import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PersonAvatar } from '../../components/PersonAvatar';
-import { AppText } from '../../ui/AppText';
+import { getRemovalLabel } from '../../components/personNames';
 import { useChoiceRowStyles } from '../../ui/ChoiceRow';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
+import { RowText } from '../../ui/RowText';
 import { Touchable } from '../../ui/Touchable';
 import { PersonAmountText } from './PersonAmountText';
 
@@ -29,7 +28,6 @@ export const EqualSplitRow = memo(function EqualSplitRow({
   isIncluded,
   onToggle,
 }: EqualSplitRowProps): ReactNode {
-  const { t } = useTranslation();
   const rowStyles = useChoiceRowStyles();
   return (
     <Touchable
@@ -46,12 +44,7 @@ export const EqualSplitRow = memo(function EqualSplitRow({
       <PersonAvatar person={person} size={32} />
       <Row grows wraps justify="space-between" style={styles.content}>
         <View style={styles.name}>
-          <AppText variant="strong">{name}</AppText>
-          {!isActivePerson(person) && (
-            <AppText variant="caption" color="secondaryText">
-              {t('expenseForm.removedPerson.label')}
-            </AppText>
-          )}
+          <RowText title={name} subtitle={getRemovalLabel(person)} />
         </View>
         {isIncluded && <PersonAmountText personId={person.id} variant="rowTitle" />}
       </Row>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listPersonOptions } from '../../components/listPersonOptions';
 import { getPersonLabel, getPersonName } from '../../components/personNames';
 import { Column } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { Segments } from '../../ui/Segments';
 import { SelectField } from '../../ui/SelectField';
 import { useSheetState } from '../../ui/useSheetState';
-import { listPersonOptions } from './listPersonOptions';
 import type { EntryFormState } from './useEntryForm';
 
 interface IouFieldsProps {

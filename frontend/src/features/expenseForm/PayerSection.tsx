@@ -2,6 +2,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listPersonOptions } from '../../components/listPersonOptions';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
@@ -12,7 +13,6 @@ import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { useSheetState } from '../../ui/useSheetState';
-import { listPersonOptions } from './listPersonOptions';
 import { PersonValueList } from './PersonValueList';
 import type { EntryFormState } from './useEntryForm';
 

@@ -13,6 +13,7 @@ import { PersonValueRow } from './PersonValueRow';
 import type { EntryFormState } from './useEntryForm';
 
 const WEIGHT_UNITS = { percent: '%', shares: '×' };
+const MIN_CHARACTER_COUNTS = { exact: 6, percent: 4, shares: 4 };
 
 interface PersonValueListProps {
   entry: EntryFormState;
@@ -63,6 +64,7 @@ export function PersonValueList({
               fieldLabel={fieldLabel}
               text={texts[person.id] ?? ''}
               placeholder={placeholder}
+              minCharacterCount={MIN_CHARACTER_COUNTS[mode]}
               unit={unit}
               error={errorCode && getValueErrorMessage(errorCode, mode, currency)}
               onChangeText={onChangeText}

@@ -1,18 +1,17 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
-import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { getRemovalLabel } from '../../components/personNames';
 import { FONT_FAMILIES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { BareInput } from '../../ui/BareInput';
 import { FieldError, useFieldStyles } from '../../ui/Field';
 import { Column, Row } from '../../ui/layout';
+import { RowText } from '../../ui/RowText';
 import { PersonAmountText } from './PersonAmountText';
 
 const CHARACTER_WIDTH = 10;
-const MIN_CHARACTER_COUNT = 6;
 
 interface PersonValueRowProps {
   person: Person;
@@ -21,6 +20,8 @@ interface PersonValueRowProps {
   fieldLabel: string;
   text: string;
   placeholder: string;
+  /** The field is at least this wide, and grows with `text`. */
+  minCharacterCount: number;
   /** A currency sign, `%` or `×`. */
   unit: string;
   error: string | undefined;
@@ -53,16 +54,15 @@ export const PersonValueRow = memo(function PersonValueRow({
   fieldLabel,
   text,
   placeholder,
+  minCharacterCount,
   unit,
   error,
   onChangeText,
 }: PersonValueRowProps): ReactNode {
-  const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  const width =
-    Math.max(MIN_CHARACTER_COUNT, text.length) * CHARACTER_WIDTH * fontScale + SPACING.sm;
+  const width = Math.max(minCharacterCount, text.length) * CHARACTER_WIDTH * fontScale + SPACING.sm;
 
   const field = (
     <View
@@ -99,12 +99,7 @@ export const PersonValueRow = memo(function PersonValueRow({
         <Row style={styles.person}>
           <PersonAvatar person={person} size={32} />
           <Column style={styles.name}>
-            <AppText variant="strong">{name}</AppText>
-            {!isActivePerson(person) && (
-              <AppText variant="caption" color="secondaryText">
-                {t('expenseForm.removedPerson.label')}
-              </AppText>
-            )}
+            <RowText title={name} subtitle={getRemovalLabel(person)} />
             <PersonAmountText personId={person.id} variant="caption" color="secondaryText" />
           </Column>
         </Row>

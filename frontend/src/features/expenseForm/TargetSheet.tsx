@@ -1,12 +1,12 @@
 import type { EntryKind } from '@tallygrove/core/expenses/draft/draftTypes';
 import { LIMITS } from '@tallygrove/core/limits';
-import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { normalizeSearchText } from '../../components/normalizeSearchText';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { validateText } from '../../components/validateText';
 import { useServices, useSession } from '../../session/SessionContext';
 import { useAppState, useUser } from '../../store/hooks';
 import { selectActiveGroups, selectFriends } from '../../store/selectors';
@@ -15,11 +15,9 @@ import { IconCircle } from '../../ui/IconCircle';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
+import { SearchSheet } from '../../ui/SearchSheet';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
-import { TextField } from '../../ui/TextField';
 import { createPairTarget, type EntryTarget, getFriendTarget } from './entryTarget';
-import { validateText } from './validateText';
 
 /** The rows are not virtualized. Searching finds the rest. */
 const MAX_SECTION_ROW_COUNT = 30;
@@ -112,46 +110,27 @@ export function TargetSheet({
   onSelect,
 }: TargetSelection & { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-
-  function closeSheet(): void {
-    setQuery('');
-    onClose();
-  }
 
   function selectTarget(target: EntryTarget): void {
-    closeSheet();
+    onClose();
     if (target.view.group.id !== selectedGroupId) onSelect(target);
   }
 
-  const searchLabel = t('expenseForm.target.search');
-  const searchField = (
-    <TextField
-      label={searchLabel}
-      hidesLabel
-      placeholder={searchLabel}
-      icon={Search}
-      error={validateText(query, LIMITS.nameLength)}
-      onChangeText={setQuery}
-      autoCapitalize="words"
-      autoCorrect={false}
-      returnKeyType="search"
-    />
-  );
   return (
-    <Sheet
+    <SearchSheet
       title={t('expenseForm.target.title')}
+      searchLabel={t('expenseForm.target.search')}
       isOpen={isOpen}
-      onClose={closeSheet}
-      isTall
-      header={searchField}
-    >
-      <TargetList
-        query={query}
-        kind={kind}
-        selectedGroupId={selectedGroupId}
-        onSelect={selectTarget}
-      />
-    </Sheet>
+      onClose={onClose}
+      validateQuery={(query) => validateText(query, LIMITS.nameLength)}
+      renderResults={(query) => (
+        <TargetList
+          query={query}
+          kind={kind}
+          selectedGroupId={selectedGroupId}
+          onSelect={selectTarget}
+        />
+      )}
+    />
   );
 }

@@ -8,10 +8,10 @@ import {
   fillEntry,
   listOwedMinor,
   selectSplitMode,
-  setFontScale,
   waitForExpense,
 } from '../../../testing/entryForm';
 import { fillField, launchApp, press, renderApp } from '../../../testing/renderApp';
+import { setFontScale } from '../../../testing/setFontScale';
 import * as expenseText from '../../components/expenseText';
 import * as personAvatar from '../../components/PersonAvatar';
 
@@ -42,8 +42,6 @@ async function pickDate(date: Date) {
 function listDollarBalances(expense) {
   return [...calculateBalances([expense]).get('USD').values()];
 }
-
-beforeEach(() => setFontScale(1));
 
 describe('splits', () => {
   it('acceptance check 2: 10.00 for three is owed as 3.34, 3.33 and 3.33', async () => {
@@ -203,7 +201,7 @@ describe('typing', () => {
 
 describe('a keystroke', () => {
   it('renders no row of the list behind the form', async () => {
-    const summarySpy = jest.spyOn(expenseText, 'getExpenseSummary');
+    const summarySpy = jest.spyOn(expenseText, 'getExpenseCaption');
     const { ana, group } = await createFlat();
     await ana.addExpense(group, { description: 'Taxi' });
     const device = await renderApp(ana, `/group/${group.groupId}`);
@@ -259,6 +257,14 @@ describe('defaults', () => {
     await press('Save');
 
     expect((await waitForExpense(ana, { amountMinor: 700 })).categoryId).toBe('groceries');
+  });
+
+  it('suggests the category that the description names', async () => {
+    await openFlatForm();
+
+    await fillEntry('900', 'rent');
+
+    expect(await screen.findByRole('button', { name: 'Category: Rent' })).toBeOnTheScreen();
   });
 
   it('keeps the typed text and takes the people and currency of another group', async () => {

@@ -1,6 +1,6 @@
 import { getToday } from '@tallygrove/core/dates/calendarDate';
 import { buildTransferContent } from '@tallygrove/core/expenses/expenseContent';
-import { createTestContent } from '@tallygrove/core/testing/factories';
+import { buildEdit } from '@tallygrove/dev/testing/testMutations';
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createUser } from '../../../testing/backend';
@@ -84,26 +84,13 @@ describe('editing', () => {
 
   it('reports a conflict when another member edits while the form is open', async () => {
     const [ana, ben] = [await createUser(), await createUser({ name: 'Ben' })];
-    const { groupId, personIds } = await ana.createGroup({ members: [ben] });
-    const id = await ana.addExpense({ groupId, personIds });
+    const group = await ana.createGroup({ members: [ben] });
+    const id = await ana.addExpense(group);
     await renderApp(ana, `/expense/${id}`);
     await press('Edit');
     await fillField('Description', 'Lunch');
 
-    const content = createTestContent({
-      amountMinor: 2000,
-      paidBy: personIds[0],
-      splitBetween: personIds,
-    });
-    await ben.mutate({
-      type: 'updateExpense',
-      id,
-      groupId,
-      baseVersion: 1,
-      content,
-      seriesScope: 'single',
-      timeZone: 'UTC',
-    });
+    await ben.mutate(buildEdit(group, id, 1, { amountMinor: 2000 }));
     await press('Save');
 
     expect(await screen.findByText('Edited by someone else')).toBeOnTheScreen();
@@ -157,7 +144,7 @@ describe('a recurring bill', () => {
 
     await fillField('Amount', '20');
     await press('Save');
-    await press(scopeLabel, 'radio');
+    await press(scopeLabel);
     await waitForExpense(ana, { amountMinor: 2000 });
 
     expect((await ana.fetchGroup(group.groupId)).series).toMatchObject([

@@ -1,4 +1,4 @@
-import type { Expense, ExpenseContent } from '@tallygrove/core/api/expenseSchemas';
+import type { Expense, ExpenseContent, RecurringSeries } from '@tallygrove/core/api/expenseSchemas';
 import { getToday } from '@tallygrove/core/dates/calendarDate';
 import type { EntryKind } from '@tallygrove/core/expenses/draft/draftTypes';
 import { duplicateContent } from '@tallygrove/core/expenses/duplicateContent';
@@ -20,8 +20,14 @@ export interface EntrySource {
   content?: ExpenseContent;
   /** The expense that Save changes, as it was when the form opened. */
   edited?: Expense;
+  /** The series whose future copies Save changes, in place of an expense. */
+  editedSeries?: RecurringSeries;
   /** The refused write that Save replaces. */
-  refused?: { queueEntryId: string; expenseId: string };
+  refused?: { queueEntryId: string; expenseId?: string };
+}
+
+export function isEdit({ edited, editedSeries }: EntrySource): boolean {
+  return Boolean(edited ?? editedSeries);
 }
 
 function findGroupTarget({ groups }: AppState, groupId: string): EntryTarget | undefined {
@@ -52,6 +58,23 @@ function resolveEdit(
   };
 }
 
+function resolveSeriesEdit(
+  state: AppState,
+  groupId: string,
+  seriesId: string,
+  refusedContent?: ExpenseContent,
+): EntrySource | undefined {
+  const target = findGroupTarget(state, groupId);
+  const series = target?.view.series.find(({ id }) => id === seriesId);
+  if (!series?.nextDueDate || series.template.kind === 'payment') return undefined;
+  return {
+    kind: series.template.kind,
+    target,
+    content: refusedContent ?? series.template,
+    editedSeries: series,
+  };
+}
+
 function resolveCreation(
   state: AppState,
   groupId: string,
@@ -65,6 +88,10 @@ function resolveCorrection(state: AppState, queueEntryId: string): EntrySource |
   const mutation = state.queue.entries
     .filter(isRefused)
     .find(({ id }) => id === queueEntryId)?.mutation;
+  if (mutation?.type === 'updateSeries') {
+    const source = resolveSeriesEdit(state, mutation.groupId, mutation.seriesId, mutation.content);
+    return source && { ...source, refused: { queueEntryId } };
+  }
   if (mutation?.type !== 'createExpense' && mutation?.type !== 'updateExpense') return undefined;
   const source =
     mutation.type === 'createExpense'
@@ -80,9 +107,10 @@ export function resolveEntrySource(
   params: EntryFormParams,
   generateId: () => string,
 ): EntrySource | undefined {
-  const { queueEntryId, expenseId, duplicateOfId, friendId, groupId } = params ?? {};
+  const { queueEntryId, expenseId, seriesId, duplicateOfId, friendId, groupId } = params ?? {};
   if (queueEntryId) return resolveCorrection(state, queueEntryId);
   if (expenseId) return resolveEdit(state, expenseId);
+  if (groupId && seriesId) return resolveSeriesEdit(state, groupId, seriesId);
   if (duplicateOfId) {
     const original = findExpense(state.groups, duplicateOfId)?.expense;
     return (

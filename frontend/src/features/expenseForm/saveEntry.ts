@@ -17,7 +17,7 @@ import type { EntryTarget } from './entryTarget';
 import type { EntrySource } from './resolveEntrySource';
 
 export interface SaveRequest {
-  source: Pick<EntrySource, 'edited' | 'refused'>;
+  source: Pick<EntrySource, 'edited' | 'editedSeries' | 'refused'>;
   target: EntryTarget;
   expenseId: string;
   content: ExpenseContent;
@@ -44,10 +44,13 @@ function assertValidRequest(
 }
 
 function buildMutation(
-  { source: { edited }, expenseId, content, seriesScope }: SaveRequest,
+  { source: { edited, editedSeries }, expenseId, content, seriesScope }: SaveRequest,
   view: GroupView,
 ): Mutation {
-  const request = { id: expenseId, groupId: view.group.id, content, timeZone: getDeviceTimeZone() };
+  const groupId = view.group.id;
+  if (editedSeries) return { type: 'updateSeries', groupId, seriesId: editedSeries.id, content };
+
+  const request = { id: expenseId, groupId, content, timeZone: getDeviceTimeZone() };
   if (!edited) return { type: 'createExpense', ...request };
   const current = view.expenses.find(({ id }) => id === expenseId);
   return {

@@ -46,6 +46,7 @@ export interface EntryFormState {
   evaluation: DraftEvaluation;
   /** The chosen category, or else the suggested one. */
   categoryId: CategoryId;
+  /** Null for an entry that does not repeat, and for a series edit. */
   schedule: SchedulePreview | null;
 }
 
@@ -113,8 +114,11 @@ export function useEntryForm(source: EntrySource): EntryFormState {
   const context = { personIds: people.map(({ id }) => id), locale };
   const { date, recurrence } = draft;
   const schedule = useMemo(
-    () => previewSchedule({ date, recurrence }, getToday(), source.edited, view?.series),
-    [date, recurrence, source.edited, view?.series],
+    () =>
+      source.editedSeries
+        ? null
+        : previewSchedule({ date, recurrence }, getToday(), source.edited, view?.series),
+    [date, recurrence, source, view?.series],
   );
 
   return {

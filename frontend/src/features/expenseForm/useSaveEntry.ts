@@ -9,6 +9,7 @@ import { useRef } from 'react';
 import { type AsyncAction, useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useServices, useSession } from '../../session/SessionContext';
+import { isEdit } from './resolveEntrySource';
 import { saveWithMemberRestore } from './saveWithMemberRestore';
 import type { EntryFormState } from './useEntryForm';
 
@@ -58,11 +59,12 @@ export function useSaveEntry(
   // Save can be pressed again while the screen animates away.
   const isClosingRef = useRef(false);
 
-  function closeForm(expenseId: string): void {
+  /** A new entry's detail replaces the form. An edit or a correction returns to its opener. */
+  function closeForm(newExpenseId?: string): void {
     isClosingRef.current = true;
     allowRemoval();
-    if (source.edited || source.refused) navigation.goBack();
-    else navigation.dispatch(StackActions.replace('ExpenseDetail', { expenseId }));
+    if (!newExpenseId) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('ExpenseDetail', { expenseId: newExpenseId }));
   }
 
   async function saveValidForm(chosenScope: SeriesScope | undefined): Promise<void> {
@@ -75,12 +77,13 @@ export function useSaveEntry(
     const content = buildContent(entry, seriesScope);
     const { setsDefaultSplit } = entry.draft;
     const request = { source, target, expenseId, content, seriesScope, setsDefaultSplit };
-    if (await saveWithMemberRestore(session, request)) closeForm(expenseId);
+    const isNew = !isEdit(source) && !source.refused;
+    if (await saveWithMemberRestore(session, request)) closeForm(isNew ? expenseId : undefined);
   }
 
   return useAsyncAction(async (chosenScope?: SeriesScope) => {
     if (isClosingRef.current) return;
-    if (source.edited && !source.refused && !hasChanges) closeForm(source.edited.id);
+    if (isEdit(source) && !source.refused && !hasChanges) closeForm();
     else await form.handleSubmit(() => saveValidForm(chosenScope))();
   }, 'inline');
 }

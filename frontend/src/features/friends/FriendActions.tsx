@@ -3,7 +3,6 @@ import Download from 'lucide-react-native/icons/download';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,10 +21,9 @@ interface FriendActionsProps extends Pick<ScreenProps<'FriendDetail'>, 'navigati
 export function FriendActions({ friend, navigation }: FriendActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isOpen: isExportOpen, open: openExport, close: closeExport } = useSheetState();
-  const { friendId, person } = friend;
+  const { friendId } = friend;
   // The private pair is first, when there is one.
-  const [{ group, friendPersonId }] = friend.lines;
-  const { id: groupId, isPrivatePair } = group;
+  const { id: groupId, isPrivatePair } = friend.lines[0].group;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -47,23 +45,11 @@ export function FriendActions({ friend, navigation }: FriendActionsProps): React
 
   return (
     <Column gap="sm">
-      <Row wraps>
-        <Button
-          grows
-          icon={Plus}
-          label={t('friends.addExpense')}
-          onPress={() => navigation.navigate('ExpenseForm', { friendId })}
-        />
-        {person.userId === null && (
-          <Button
-            grows
-            variant="bordered"
-            icon={UserRoundPlus}
-            label={t('friends.invite')}
-            onPress={() => navigation.navigate('Invite', { groupId, personId: friendPersonId })}
-          />
-        )}
-      </Row>
+      <Button
+        icon={Plus}
+        label={t('friends.addExpense')}
+        onPress={() => navigation.navigate('ExpenseForm', { friendId })}
+      />
       <Row wraps>
         <Button
           grows

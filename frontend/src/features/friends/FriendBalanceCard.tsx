@@ -1,15 +1,20 @@
-import type { Friend } from '@tallygrove/core/friends/listFriends';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HeroBalances } from '../../components/HeroBalances';
+import { InviteButton } from '../../components/InviteButton';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
-import { BalanceColumn } from '../groupList/OverallBalanceCard';
+import type { FriendView } from './useFriend';
 
-export function FriendBalanceCard({ friend: { person, balances } }: { friend: Friend }): ReactNode {
+const styles = StyleSheet.create({ balances: { flexGrow: 1, maxWidth: '100%' } });
+
+export function FriendBalanceCard({ friend }: { friend: FriendView }): ReactNode {
   const { t } = useTranslation();
-  const isLarge = balances.length === 1;
+  const { person, balances } = friend;
+  const [{ group, friendPersonId }] = friend.lines;
   return (
     <Card variant="hero" gap="md">
       <Row gap="md">
@@ -25,24 +30,22 @@ export function FriendBalanceCard({ friend: { person, balances } }: { friend: Fr
           )}
         </Column>
       </Row>
-      {balances.length === 0 ? (
-        <AppText variant="subheading" color="onHeroSecondary">
-          {t('friends.settled')}
-        </AppText>
-      ) : (
-        <Row wraps gap="md" align="flex-start">
-          <BalanceColumn
-            label={t('friends.owesYou')}
-            amounts={balances.filter(({ amountMinor }) => amountMinor > 0)}
-            isLarge={isLarge}
-          />
-          <BalanceColumn
-            label={t('friends.youOwe')}
-            amounts={balances.filter(({ amountMinor }) => amountMinor < 0)}
-            isLarge={isLarge}
-          />
-        </Row>
-      )}
+      <Row wraps gap="md">
+        <Column style={styles.balances}>
+          {balances.length === 0 ? (
+            <AppText variant="subheading" color="onHeroSecondary">
+              {t('friends.settled')}
+            </AppText>
+          ) : (
+            <HeroBalances
+              balances={balances}
+              owedLabel={t('friends.owesYou')}
+              owingLabel={t('friends.youOwe')}
+            />
+          )}
+        </Column>
+        {person.userId === null && <InviteButton groupId={group.id} personId={friendPersonId} />}
+      </Row>
     </Card>
   );
 }

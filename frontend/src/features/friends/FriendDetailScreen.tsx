@@ -2,7 +2,6 @@ import { listSharedExpenses } from '@tallygrove/core/friends/listSharedExpenses'
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BalanceSummary } from '../../components/BalanceSummary';
 import { ExpenseListScreen } from '../../components/ExpenseListScreen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
@@ -11,12 +10,11 @@ import type { GroupExpense } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
-import { RowGroup } from '../../ui/RowGroup';
-import { Section } from '../../ui/Section';
+import { SwipeableExpenseRow } from '../expenseDetail/SwipeableExpenseRow';
 import { PendingPaymentNotices } from '../settleUp/PendingPaymentNotices';
 import { FriendActions } from './FriendActions';
 import { FriendBalanceCard } from './FriendBalanceCard';
-import { SharedGroupRow } from './SharedGroupRow';
+import { SharedGroupBalances } from './SharedGroupBalances';
 import { type SharedGroup, useFriend } from './useFriend';
 
 function listEntries(line: SharedGroup): GroupExpense[] {
@@ -30,16 +28,9 @@ export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDet
   const entries = useMemo(() => friend?.lines.flatMap(listEntries) ?? [], [friend]);
   if (!friend) return <UnavailableScreen />;
 
-  function openExplanation(line: SharedGroup): void {
-    const latestExpense = listEntries(line).at(-1)?.expense;
-    navigation.navigate('TransferExplanation', {
-      groupId: line.group.id,
-      fromPersonId: line.userPersonId,
-      toPersonId: line.friendPersonId,
-      currency: line.balances[0]?.currency ?? latestExpense?.currency ?? line.group.defaultCurrency,
-    });
-  }
-
+  const friendPersonIds = new Map(
+    friend.lines.map(({ group, friendPersonId }) => [group.id, friendPersonId]),
+  );
   const header = (
     <Column gap="md" style={{ paddingBottom: SPACING.md }}>
       <SyncNotice />
@@ -48,20 +39,7 @@ export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDet
         <PendingPaymentNotices key={group.id} view={view} toPersonId={friendPersonId} />
       ))}
       <FriendActions friend={friend} navigation={navigation} />
-      <Section title={t('friends.byGroup')}>
-        <RowGroup>
-          {friend.lines.map((line) => (
-            <SharedGroupRow
-              key={line.group.id}
-              group={line.group}
-              trailing={
-                <BalanceSummary balances={line.balances} owedLabel={t('shared.balance.owesYou')} />
-              }
-              onPress={() => openExplanation(line)}
-            />
-          ))}
-        </RowGroup>
-      </Section>
+      <SharedGroupBalances friend={friend} />
     </Column>
   );
 
@@ -70,6 +48,8 @@ export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDet
       entries={entries}
       header={header}
       showsGroup={friend.lines.length > 1}
+      friendPersonIds={friendPersonIds}
+      rowComponent={SwipeableExpenseRow}
       emptyState={
         <EmptyState
           icon={ReceiptText}

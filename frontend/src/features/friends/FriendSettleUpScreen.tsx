@@ -21,13 +21,20 @@ export function FriendSettleUpScreen({
   const balances = listSettlementBalances(friend);
   const balance = balances.find(({ currency }) => currency === selectedCurrency) ?? balances[0];
   if (!balance) {
+    const [{ group, friendPersonId }] = friend.lines;
+    const openPaymentForm = (): void =>
+      navigation.replace('PaymentForm', { groupId: group.id, toPersonId: friendPersonId });
     return (
       <Screen>
         <EmptyState
           icon={CircleCheck}
           title={t('friends.settled')}
           message={t('friends.settlement.settledMessage', { name: friend.person.name })}
-          action={{ label: t('shared.done'), onPress: navigation.goBack }}
+          action={{
+            label: t('settleUp.recordAnyway'),
+            variant: 'bordered',
+            onPress: openPaymentForm,
+          }}
         />
       </Screen>
     );

@@ -1,19 +1,15 @@
 import type { Money } from '@tallygrove/core/balances/calculateBalances';
-import { LIMITS } from '@tallygrove/core/limits';
 import { orientParties } from '@tallygrove/core/repayment/transfers';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateChip } from '../../components/DateChip';
+import { AmountCard } from '../../components/AmountCard';
+import { CurrencySegments } from '../../components/CurrencySegments';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
-import { FormTextField } from '../../ui/FormTextField';
-import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Segments } from '../../ui/Segments';
-import { TextField } from '../../ui/TextField';
-import { validateText } from '../expenseForm/validateText';
+import { DateAndNoteFields } from '../payments/DateAndNoteFields';
 import { FullAmountHint } from '../payments/FullAmountHint';
 import { PaymentDetailsCard } from '../payments/PaymentDetailsCard';
 import { PaymentFooter } from '../payments/PaymentFooter';
@@ -38,11 +34,8 @@ export function SettlementForm({
   navigation,
 }: SettlementFormProps): ReactNode {
   const { t } = useTranslation();
-  const { form, amountText, validateAmount, method, methods, payments, submit } = useSettlementForm(
-    friend,
-    balance,
-    navigation,
-  );
+  const { form, amountText, amountMinor, validateAmount, method, methods, payments, submit } =
+    useSettlementForm(friend, balance, navigation);
   const { control } = form;
   const { isSubmitSuccessful } = form.formState;
   const { currency } = balance;
@@ -59,49 +52,39 @@ export function SettlementForm({
       gap="md"
       footer={<PaymentFooter method={method} submit={submit} saveLabel={saveLabel} />}
     >
-      {currencies.length > 1 && (
-        <Segments
-          label={t('shared.currency.label')}
-          options={currencies.map((code) => ({ value: code, label: code }))}
-          value={currency}
-          onChange={onChangeCurrency}
-        />
-      )}
+      <CurrencySegments currencies={currencies} value={currency} onChange={onChangeCurrency} />
       {fullMinor === 0 ? (
         <Notice tone="positive" message={t('friends.settlement.cancelsOut')} />
       ) : (
         <>
-          <Card gap="md">
+          <Controller
+            control={control}
+            name="amountText"
+            rules={{ validate: validateAmount }}
+            render={({ field, fieldState }) => (
+              <AmountCard
+                ref={field.ref}
+                label={t('payments.amount')}
+                value={amountText}
+                onChangeText={field.onChange}
+                currency={currency}
+                error={fieldState.error?.message}
+                returnKeyType="done"
+              >
+                <FullAmountHint
+                  fullMinor={fullMinor}
+                  amountText={amountText}
+                  currency={currency}
+                  onChangeText={field.onChange}
+                />
+              </AmountCard>
+            )}
+          />
+          <Card>
             <TransferSummary
               view={view}
-              transfer={{ ...parties, amountMinor: fullMinor }}
+              transfer={{ ...parties, amountMinor: amountMinor ?? fullMinor }}
               currency={currency}
-            />
-            <Controller
-              control={control}
-              name="amountText"
-              rules={{ validate: validateAmount }}
-              render={({ field, fieldState }) => (
-                <Column gap="sm">
-                  <TextField
-                    ref={field.ref}
-                    label={t('payments.amount')}
-                    hint={field.value === null ? t('friends.settlement.partialHint') : undefined}
-                    error={fieldState.error?.message}
-                    value={amountText}
-                    onChangeText={field.onChange}
-                    inputMode="decimal"
-                    returnKeyType="done"
-                    selectTextOnFocus
-                  />
-                  <FullAmountHint
-                    fullMinor={fullMinor}
-                    amountText={amountText}
-                    currency={currency}
-                    onChangeText={field.onChange}
-                  />
-                </Column>
-              )}
             />
           </Card>
           {balance.amountMinor < 0 && <PaymentDetailsCard recipient={friend.person} />}
@@ -115,21 +98,9 @@ export function SettlementForm({
         </>
       )}
       {!isSubmitSuccessful && <SettlementPreview friend={friend} payments={payments} />}
-      <Row>
-        <Controller
-          control={control}
-          name="date"
-          render={({ field }) => <DateChip value={field.value} onChange={field.onChange} />}
-        />
-      </Row>
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('payments.notes')}
-        placeholder={t('payments.notesPlaceholder')}
-        rules={{ validate: (text) => validateText(text, LIMITS.notesLength) }}
-        returnKeyType="done"
-      />
+      <FormProvider {...form}>
+        <DateAndNoteFields />
+      </FormProvider>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { Section } from '../../ui/Section';
 import { DuplicateWarning } from '../payments/PaymentWarnings';
 import { describePayment } from '../settleUp/transferText';
 import { SharedGroupRow } from './SharedGroupRow';
-import type { FriendView } from './useFriend';
+import { type FriendView, hasOnlyPrivatePair } from './useFriend';
 
 /** The payments that a settlement would record, one per group, after any duplicate warnings. */
 export function SettlementPreview({
@@ -35,23 +35,27 @@ export function SettlementPreview({
       {rows.map(({ view, content }) => (
         <DuplicateWarning key={view.group.id} view={view} content={content} />
       ))}
-      <Section title={t('friends.settlement.recordedIn')}>
-        <RowGroup>
-          {rows.map(({ view, content, transfer }) => (
-            <SharedGroupRow
-              key={view.group.id}
-              group={view.group}
-              subtitle={describePayment(view, transfer)}
-              trailing={<MoneyText amountMinor={content.amountMinor} currency={content.currency} />}
-            />
-          ))}
-        </RowGroup>
-        {outgoingCount > 0 && outgoingCount < rows.length && (
-          <AppText variant="caption" color="secondaryText">
-            {t('friends.settlement.opposingDebts')}
-          </AppText>
-        )}
-      </Section>
+      {!hasOnlyPrivatePair(friend) && (
+        <Section title={t('friends.settlement.recordedIn')}>
+          <RowGroup>
+            {rows.map(({ view, content, transfer }) => (
+              <SharedGroupRow
+                key={view.group.id}
+                group={view.group}
+                subtitle={describePayment(view, transfer)}
+                trailing={
+                  <MoneyText amountMinor={content.amountMinor} currency={content.currency} />
+                }
+              />
+            ))}
+          </RowGroup>
+          {outgoingCount > 0 && outgoingCount < rows.length && (
+            <AppText variant="caption" color="secondaryText">
+              {t('friends.settlement.opposingDebts')}
+            </AppText>
+          )}
+        </Section>
+      )}
     </>
   );
 }

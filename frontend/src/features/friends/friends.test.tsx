@@ -54,6 +54,16 @@ it("sums a friend's balance over groups, per currency", async () => {
   );
 });
 
+it('lists private balances on the Groups tab', async () => {
+  const { ana } = await createSharedGroups(OPPOSING_BALANCES);
+
+  await renderApp(ana);
+
+  expect(await screen.findByRole('button', { name: /Outside groups/ })).toHaveTextContent(
+    /you owe\$10\.00$/,
+  );
+});
+
 it("explains a group's line as the direct debt less a third person's debt", async () => {
   const ana = await createUser();
   const group = await ana.createGroup({ placeholderNames: ['Ben', 'Cat'] });
@@ -71,6 +81,31 @@ it("explains a group's line as the direct debt less a third person's debt", asyn
     /[-−]\$25\.00$/,
   );
   expect(await screen.findByRole('group', { name: 'To pay' })).toHaveTextContent(/\$15\.00$/);
+});
+
+it("shows only the friend's part of a group expense", async () => {
+  const ana = await createUser();
+  const group = await ana.createGroup({ placeholderNames: ['Ben', 'Cat'] });
+  await ana.addExpense(group, { amountMinor: 12000 });
+
+  await renderApp(ana, `/friend/${group.personIds[1]}`);
+
+  expect(await screen.findByRole('button', { name: /Dinner/ })).toHaveTextContent(
+    /you lent\$40\.00$/,
+  );
+});
+
+it('records a payment to a friend who is settled up', async () => {
+  const ana = await createUser();
+  const pair = await ana.createGroup({ isPrivatePair: true, placeholderNames: ['Sam'] });
+  await renderApp(ana, `/friend/${pair.personIds[1]}`);
+
+  await press('Settle up');
+  await press('Record a payment');
+  await fillField('Amount', '5');
+  await press('Save payment');
+
+  expect(await screen.findByText('You paid Sam')).toBeOnTheScreen();
 });
 
 it('settles opposing balances in every shared group in one step', async () => {

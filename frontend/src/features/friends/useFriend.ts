@@ -13,6 +13,11 @@ export interface FriendView extends Friend {
   lines: [SharedGroup, ...SharedGroup[]];
 }
 
+/** True when a breakdown by group would only repeat the friend's balance. */
+export function hasOnlyPrivatePair({ lines }: FriendView): boolean {
+  return lines.length === 1 && lines[0].group.isPrivatePair;
+}
+
 export function useFriend(friendId: string): FriendView | undefined {
   const friends = useAppState(selectFriends);
   const groups = useAppState((state) => state.groups);

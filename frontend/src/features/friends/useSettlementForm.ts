@@ -20,7 +20,7 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useServices, useSession } from '../../session/SessionContext';
 import { showToast } from '../../ui/toast';
 import type { PaymentFormValues } from '../payments/paymentFormValues';
-import { usePaymentMethod } from '../payments/PaymentMethodField';
+import { usePaymentMethod } from '../payments/usePaymentMethod';
 import { useStartCheckout } from '../payments/useStartCheckout';
 import type { FriendView } from './useFriend';
 
@@ -32,6 +32,8 @@ interface SettlementValues extends Pick<PaymentFormValues, 'date' | 'paymentMeth
 interface SettlementForm {
   form: UseFormReturn<SettlementValues>;
   amountText: string;
+  /** Undefined while `amountText` is invalid. */
+  amountMinor: number | undefined;
   /** Returns the error for a value of the `amountText` field. */
   validateAmount: (text: string | null) => string | undefined;
   method: PaymentMethod;
@@ -84,6 +86,10 @@ export function useSettlementForm(
     return validatePositiveAmount(text, currency);
   }
 
+  const parsedAmount = parseAmountInput(amountText, currency);
+  const amountMinor =
+    parsedAmount.ok && !validateAmount(amountText) ? parsedAmount.amountMinor : undefined;
+
   function buildPayments(): GroupPayment[] {
     const options = {
       currency,
@@ -93,9 +99,8 @@ export function useSettlementForm(
     };
     if (fullMinor === 0)
       return buildFriendSettlement(friend, { ...options, paymentMethod: 'other' });
-    const amount = parseAmountInput(amountText, currency);
-    if (!amount.ok || validateAmount(amountText)) return [];
-    return buildFriendSettlement(friend, { ...options, amountMinor: amount.amountMinor });
+    if (amountMinor === undefined) return [];
+    return buildFriendSettlement(friend, { ...options, amountMinor });
   }
 
   const payments = buildPayments();
@@ -121,5 +126,5 @@ export function useSettlementForm(
     if (!isSubmitSuccessful) await submitForm();
   }, 'inline');
 
-  return { form, amountText, validateAmount, method, methods, payments, submit };
+  return { form, amountText, amountMinor, validateAmount, method, methods, payments, submit };
 }

@@ -2,25 +2,21 @@ import { getFriendId } from '@tallygrove/core/groups/groupRoles';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
+import { findPairFriend } from '../../components/personNames';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import type { GroupView } from '../../store/appStore';
 import { useGroup } from '../../store/hooks';
 import { IconButton } from '../../ui/IconButton';
-import { DeletedGroupScreen } from './DeletedGroupScreen';
 import { GroupExpenseList } from './GroupExpenseList';
-
-function findPairFriendId({ group, people, me }: GroupView): string | undefined {
-  const friend = group.isPrivatePair ? people.find(({ id }) => id !== me.id) : undefined;
-  return friend && getFriendId(friend);
-}
 
 export function GroupDetailScreen({ navigation, route }: ScreenProps<'GroupDetail'>): ReactNode {
   const { t } = useTranslation();
   const { groupId } = route.params;
   const view = useGroup(groupId);
   const isActive = view !== undefined && !view.group.deletedAt;
-  const friendId = isActive ? findPairFriendId(view) : undefined;
+  const friend = isActive ? findPairFriend(view) : undefined;
+  const friendId = friend && getFriendId(friend);
 
   useEffect(() => {
     if (friendId) navigation.replace('FriendDetail', { friendId });

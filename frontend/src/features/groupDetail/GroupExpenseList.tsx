@@ -13,10 +13,10 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
 import { SwipeableExpenseRow } from '../expenseDetail/SwipeableExpenseRow';
-import { BalancesCard } from './BalancesCard';
 import { EMPTY_FILTER, ExpenseFilters, matchesFilter } from './ExpenseFilters';
 import { GroupHero } from './GroupHero';
 import { GroupToolbar } from './GroupToolbar';
+import { MemberBalances } from './MemberBalances';
 
 const HEADER_GAP = 12;
 
@@ -59,7 +59,7 @@ export function GroupExpenseList({ view }: { view: GroupView }): ReactNode {
         />
       </Row>
       <GroupToolbar view={view} />
-      <BalancesCard view={view} />
+      <MemberBalances view={view} />
       {hasExpenses && <ExpenseFilters view={view} filter={filter} onChange={setFilter} />}
     </Column>
   );

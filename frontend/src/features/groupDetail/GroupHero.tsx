@@ -1,25 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { calculateTotals } from '@tallygrove/core/totals/calculateTotals';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InviteButton } from '../../components/InviteButton';
 import { MoneyText } from '../../components/MoneyText';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { SyncBadge } from '../../components/SyncBadge';
 import type { GroupView } from '../../store/appStore';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
-import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { GroupCover } from '../photos/GroupCover';
 
 const MAX_AVATAR_COUNT = 4;
+const MAX_NARROW_AVATAR_COUNT = 3;
 /** A longer name needs a second line in the `title` style. */
 const MAX_LARGE_NAME_LENGTH = 18;
 
@@ -33,15 +32,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
   },
   overflowCount: { marginLeft: 12 },
-  invite: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.heroFill,
-  },
   totals: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -54,7 +44,8 @@ const useStyles = createThemedStyles((colors) => ({
 function MemberAvatars({ members }: { members: Person[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const overflowCount = members.length - MAX_AVATAR_COUNT;
+  const avatarCount = useIsNarrowScreen() ? MAX_NARROW_AVATAR_COUNT : MAX_AVATAR_COUNT;
+  const overflowCount = members.length - avatarCount;
   return (
     <View
       accessible
@@ -62,7 +53,7 @@ function MemberAvatars({ members }: { members: Person[] }): ReactNode {
       aria-label={t('groupList.memberCount', { count: members.length })}
       style={styles.avatars}
     >
-      {members.slice(0, MAX_AVATAR_COUNT).map((person) => (
+      {members.slice(0, avatarCount).map((person) => (
         <View key={person.id} style={styles.avatarRing}>
           <PersonAvatar person={person} size={30} />
         </View>
@@ -79,9 +70,9 @@ function MemberAvatars({ members }: { members: Person[] }): ReactNode {
 /** The cover card: members, name and the total spent in each currency. */
 export function GroupHero({ view }: { view: GroupView }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const { group } = view;
+  const hasLargeName = !useIsNarrowScreen() && group.name.length <= MAX_LARGE_NAME_LENGTH;
   const totals = useMemo(() => calculateTotals([view]), [view]);
   const shownTotals =
     totals.length > 0 ? totals : [{ currency: group.defaultCurrency, spentMinor: 0 }];
@@ -91,22 +82,10 @@ export function GroupHero({ view }: { view: GroupView }): ReactNode {
       <GroupCover group={group} />
       <Row wraps justify="space-between">
         <MemberAvatars members={view.people.filter(isActivePerson)} />
-        <Touchable
-          style={styles.invite}
-          onPress={() => navigation.navigate('Invite', { groupId: group.id })}
-        >
-          <Icon icon={UserRoundPlus} size={18} color="onHero" />
-          <AppText variant="chip" color="onHero">
-            {t('groupDetail.invite')}
-          </AppText>
-        </Touchable>
+        <InviteButton groupId={group.id} />
       </Row>
       <Row wraps>
-        <AppText
-          role="heading"
-          variant={group.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-          color="onHero"
-        >
+        <AppText role="heading" variant={hasLargeName ? 'title' : 'heading'} color="onHero">
           {group.name}
         </AppText>
         <SyncBadge syncState={view.syncStates.get(group.id)} />

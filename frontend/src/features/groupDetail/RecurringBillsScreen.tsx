@@ -1,10 +1,13 @@
 import { compareStrings } from '@tallygrove/core/compareStrings';
+import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryTile } from '../../components/CategoryTile';
+import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
 import { getExpenseTitle } from '../../components/expenseText';
 import { MoneyText } from '../../components/MoneyText';
+import { getPersonLabel } from '../../components/personNames';
 import { SyncNotice } from '../../components/SyncNotice';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
@@ -17,10 +20,10 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { type GroupSeries, SeriesActions } from '../expenseDetail/SeriesActions';
 import { SeriesSchedule } from '../expenseDetail/SeriesSchedule';
-import { DeletedGroupScreen } from './DeletedGroupScreen';
 
 function RecurringBillCard({ view, series }: GroupSeries): ReactNode {
   const { template, nextDueDate } = series;
+  const participantNames = [...getParticipantIds(template)].map((id) => getPersonLabel(view, id));
   return (
     <Card gap="md">
       <Row accessible gap="md">
@@ -32,6 +35,9 @@ function RecurringBillCard({ view, series }: GroupSeries): ReactNode {
             amountMinor={template.amountMinor}
             currency={template.currency}
           />
+          <AppText variant="caption" color="secondaryText">
+            {participantNames.join(', ')}
+          </AppText>
         </Column>
       </Row>
       <SeriesSchedule template={template} nextDueDate={nextDueDate} />

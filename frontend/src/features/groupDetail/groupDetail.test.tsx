@@ -184,7 +184,7 @@ describe('Repeating bills', () => {
     expect(await screen.findByText('Monthly · next on Feb 28, 2150')).toBeOnTheScreen();
   });
 
-  it('changes the amount of future copies', async () => {
+  it('changes the amount of future copies and of no existing bill', async () => {
     const { ana, group, groupId } = await createFlat();
     await ana.addExpense(group, FUTURE_RENT);
     await renderApp(ana, `/group/${groupId}/repeating`);
@@ -192,11 +192,27 @@ describe('Repeating bills', () => {
     await press('Change');
     await fillField('Amount', '950');
     await press('Save');
-    await press(/This and future ones/, 'radio');
 
     await waitFor(async () =>
-      expect((await ana.fetchGroup(groupId)).series[0].template.amountMinor).toBe(95_000),
+      expect(await ana.fetchGroup(groupId)).toMatchObject({
+        series: [{ template: { amountMinor: 95_000 }, nextDueDate: '2150-02-28' }],
+        expenses: [{ amountMinor: 1000 }],
+      }),
     );
+  });
+
+  it('shows a change of recurrence that was saved offline', async () => {
+    const { ana, group, groupId } = await createFlat();
+    await ana.addExpense(group, FUTURE_RENT);
+    const device = await renderApp(ana, `/group/${groupId}/repeating`);
+    await press('Change');
+    device.setOffline(true);
+
+    await press('Repeat: Monthly');
+    await press('Weekly', 'radio');
+    await press('Save');
+
+    expect(await screen.findByText('Weekly · next on Feb 7, 2150')).toBeOnTheScreen();
   });
 
   it('stops a bill and keeps its expenses', async () => {

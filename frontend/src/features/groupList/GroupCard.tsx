@@ -2,17 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BalanceCard } from '../../components/BalanceCard';
 import { BalanceSummary, LabelledAmounts } from '../../components/BalanceSummary';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
 import { SyncBadge } from '../../components/SyncBadge';
 import type { GroupView } from '../../store/appStore';
 import { getMyBalances } from '../../store/selectors';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { Column, Row, SplitRow } from '../../ui/layout';
-
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center', gap: 12 } });
 
 export const GroupCard = memo(function GroupCard({ view }: { view: GroupView }): ReactNode {
   const { t } = useTranslation();
@@ -30,24 +25,13 @@ export const GroupCard = memo(function GroupCard({ view }: { view: GroupView }):
     );
 
   return (
-    <Card
+    <BalanceCard
+      leading={<GroupThumbnail group={group} />}
+      title={group.name}
+      subtitle={t('groupList.memberCount', { count: people.filter(isActivePerson).length })}
+      badge={<SyncBadge syncState={syncStates.get(group.id)} />}
+      balanceSummary={balanceSummary}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
-      style={styles.card}
-    >
-      <GroupThumbnail group={group} />
-      <Column grows>
-        <SplitRow trailing={balanceSummary}>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {group.name}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {t('groupList.memberCount', { count: people.filter(isActivePerson).length })}
-          </AppText>
-          <Row>
-            <SyncBadge syncState={syncStates.get(group.id)} />
-          </Row>
-        </SplitRow>
-      </Column>
-    </Card>
+    />
   );
 });

@@ -22,6 +22,7 @@ import { PageTitle } from '../../ui/PageTitle';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { GroupCard } from './GroupCard';
 import { OverallBalanceCard } from './OverallBalanceCard';
+import { PrivatePairsCard } from './PrivatePairsCard';
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -71,6 +72,7 @@ export function GroupsScreen(): ReactNode {
       ItemSeparatorComponent={ListGap}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
+      ListFooterComponent={<PrivatePairsCard views={views} />}
       ListEmptyComponent={
         <FirstSyncState>
           <EmptyState

@@ -13,7 +13,7 @@ interface FullAmountHintProps {
   onChangeText: (amountText: string) => void;
 }
 
-/** While the typed amount differs from the debt, shows the remainder and offers the full amount. */
+/** Says that a debt can be paid in part. Once the amount differs, offers the full amount again. */
 export function FullAmountHint({
   fullMinor,
   amountText,
@@ -24,19 +24,24 @@ export function FullAmountHint({
   const { formatMoney } = useFormatters();
   const amount = parseAmountInput(amountText, currency);
   const typedMinor = amount.ok ? amount.amountMinor : 0;
-  if (!fullMinor || typedMinor === fullMinor) return null;
+  if (!fullMinor) return null;
 
+  const remainderMinor = fullMinor - typedMinor;
   return (
-    <Column gap="xs" align="flex-start">
-      {typedMinor > 0 && typedMinor < fullMinor && (
+    <Column gap="xs" align="flex-start" style={{ paddingTop: 12 }}>
+      {typedMinor > 0 && remainderMinor >= 0 && (
         <AppText aria-live="polite" variant="caption" color="secondaryText">
-          {t('payments.remainder', { amount: formatMoney(fullMinor - typedMinor, currency) })}
+          {remainderMinor === 0
+            ? t('friends.settlement.partialHint')
+            : t('payments.remainder', { amount: formatMoney(remainderMinor, currency) })}
         </AppText>
       )}
-      <Chip
-        label={t('payments.useSuggested', { amount: formatMoney(fullMinor, currency) })}
-        onPress={() => onChangeText(formatAmountInput(fullMinor, currency))}
-      />
+      {remainderMinor !== 0 && (
+        <Chip
+          label={t('payments.useSuggested', { amount: formatMoney(fullMinor, currency) })}
+          onPress={() => onChangeText(formatAmountInput(fullMinor, currency))}
+        />
+      )}
     </Column>
   );
 }

@@ -6,6 +6,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { listPersonOptions } from '../../components/listPersonOptions';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
@@ -20,7 +21,6 @@ import { Column, Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { Touchable } from '../../ui/Touchable';
 import { useSheetState } from '../../ui/useSheetState';
-import { listPersonOptions } from '../expenseForm/listPersonOptions';
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: SPACING.xs },

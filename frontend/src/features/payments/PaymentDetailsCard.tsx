@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { copyWithToast } from '../../components/textSharing';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
-import { Column, SplitRow } from '../../ui/layout';
+import { IconButton } from '../../ui/IconButton';
+import { Column, Row } from '../../ui/layout';
 
 /** The recipient's own instructions, such as an IBAN. Renders nothing when they have none. */
 export function PaymentDetailsCard({ recipient }: { recipient: Person | undefined }): ReactNode {
@@ -15,22 +15,20 @@ export function PaymentDetailsCard({ recipient }: { recipient: Person | undefine
   const { name, paymentDetails } = recipient;
   return (
     <Card variant="muted">
-      <SplitRow
-        trailing={
-          <Chip
-            icon={Copy}
-            label={t('shared.copy')}
-            onPress={() => copyWithToast(paymentDetails)}
-          />
-        }
-      >
-        <Column gap="xs">
+      <Row>
+        <Column grows gap="xs">
           <AppText variant="label" color="secondaryText">
             {t('payments.paymentDetails', { name })}
           </AppText>
           <AppText selectable>{paymentDetails}</AppText>
         </Column>
-      </SplitRow>
+        <IconButton
+          icon={Copy}
+          color="primary"
+          label={t('shared.copy')}
+          onPress={() => copyWithToast(paymentDetails)}
+        />
+      </Row>
     </Card>
   );
 }

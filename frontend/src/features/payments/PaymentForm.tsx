@@ -1,28 +1,26 @@
-import { LIMITS } from '@tallygrove/core/limits';
 import { type ReactNode, useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountCard } from '../../components/AmountCard';
-import { DateChip } from '../../components/DateChip';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { validatePositiveAmount } from '../../i18n/amountInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
-import { FormTextField } from '../../ui/FormTextField';
-import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
-import { validateText } from '../expenseForm/validateText';
+import { DateAndNoteFields } from './DateAndNoteFields';
 import { FullAmountHint } from './FullAmountHint';
 import { PartiesField } from './PartiesField';
 import { PaymentDetailsCard } from './PaymentDetailsCard';
 import { PaymentFooter } from './PaymentFooter';
 import { findPlannedMinor, hasValidParties, toPaymentContent } from './paymentFormValues';
-import { PaymentMethodField, usePaymentMethod } from './PaymentMethodField';
-import { type PaymentTarget, savePayment } from './paymentTarget';
+import { PaymentMethodField } from './PaymentMethodField';
+import type { PaymentTarget } from './paymentTarget';
 import { DuplicateWarning, OverpaymentWarning } from './PaymentWarnings';
+import { savePayment } from './savePayment';
+import { usePaymentMethod } from './usePaymentMethod';
 import { useStartCheckout } from './useStartCheckout';
 
 interface PaymentFormProps extends Pick<ScreenProps<'PaymentForm'>, 'navigation'> {
@@ -34,9 +32,8 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
   const { t } = useTranslation();
   const session = useSession();
   const startCheckout = useStartCheckout();
-  const { control, handleSubmit, watch, formState } = useForm({
-    defaultValues: target.initialValues,
-  });
+  const form = useForm({ defaultValues: target.initialValues });
+  const { control, handleSubmit, watch, formState } = form;
   const { isDirty, isSubmitting } = formState;
   const [isSaved, setIsSaved] = useState(false);
   const { allowRemoval } = useDiscardGuard(isDirty);
@@ -87,7 +84,9 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
       <Controller
         control={control}
         name="amountText"
-        rules={{ validate: (text, form) => validatePositiveAmount(text, form.currency) }}
+        rules={{
+          validate: (text, formValues) => validatePositiveAmount(text, formValues.currency),
+        }}
         render={({ field, fieldState }) => (
           <AmountCard
             ref={field.ref}
@@ -142,21 +141,9 @@ export function PaymentForm({ view, target, navigation }: PaymentFormProps): Rea
           <PaymentMethodField methods={methods} method={method} onChange={field.onChange} />
         )}
       />
-      <Row>
-        <Controller
-          control={control}
-          name="date"
-          render={({ field }) => <DateChip value={field.value} onChange={field.onChange} />}
-        />
-      </Row>
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('payments.notes')}
-        placeholder={t('payments.notesPlaceholder')}
-        rules={{ validate: (text) => validateText(text, LIMITS.notesLength) }}
-        returnKeyType="done"
-      />
+      <FormProvider {...form}>
+        <DateAndNoteFields />
+      </FormProvider>
     </Screen>
   );
 }

@@ -6,10 +6,8 @@ import type {
 import { isEditable } from '@tallygrove/core/expenses/expenseStatus';
 import type { Mutation } from '@tallygrove/core/sync/mutations';
 import type { SignedInParams } from '../../navigation/routes';
-import type { Session } from '../../session/openSession';
 import type { GroupView } from '../../store/appStore';
 import { isRefused, type QueueEntry } from '../../sync/queueEntry';
-import { saveWithMemberRestore } from '../expenseForm/saveWithMemberRestore';
 import {
   buildNewPaymentValues,
   type PaymentFormValues,
@@ -71,29 +69,4 @@ export function findPaymentTarget(
   }
   if (expenseId) return findEditTarget(view, expenseId);
   return { paymentId: newPaymentId, initialValues: buildNewPaymentValues(view, params) };
-}
-
-/** Queues `content` as the target's next state. Resolves to false when the user cancels. */
-export async function savePayment(
-  session: Session,
-  view: GroupView,
-  { paymentId, openedPayment, queueEntryId, settlementPayments }: PaymentTarget,
-  content: ExpenseContent,
-): Promise<boolean> {
-  if (queueEntryId && settlementPayments) {
-    const payments = settlementPayments.map((payment) =>
-      payment.id === paymentId ? { ...payment, content } : payment,
-    );
-    await session.engine.retryEntry(queueEntryId, { type: 'createSettlement', payments });
-    return true;
-  }
-  const refused = queueEntryId ? { queueEntryId, expenseId: paymentId } : undefined;
-  return saveWithMemberRestore(session, {
-    source: { edited: openedPayment, refused },
-    target: { view },
-    expenseId: paymentId,
-    content,
-    seriesScope: 'single',
-    setsDefaultSplit: false,
-  });
 }

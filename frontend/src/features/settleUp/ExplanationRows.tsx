@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CategoryTile } from '../../components/CategoryTile';
-import { getExpenseSummary, getExpenseTitle } from '../../components/expenseText';
+import { getExpenseCaption, getExpenseTitle } from '../../components/expenseText';
 import { MoneyText } from '../../components/MoneyText';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
@@ -128,10 +128,7 @@ export function EntryRow({ view, item }: { view: GroupView; item: EntryItem }): 
                 {getExpenseTitle(view, expense)}
               </AppText>
               <AppText variant="caption" color="secondaryText">
-                {[
-                  formatters.formatDayAndMonth(expense.date),
-                  getExpenseSummary(view, expense, formatters),
-                ].join(' · ')}
+                {getExpenseCaption(view, expense, formatters)}
               </AppText>
             </SplitRow>
           </Column>

@@ -28,13 +28,13 @@ export function PlanSummaryCard({
 
   return (
     <Card variant="muted">
-      <AppText variant="subheading">
-        {directCount > transferCount
-          ? t('settleUp.reducedPaymentCount', { count: transferCount, directCount })
-          : t('settleUp.paymentCount', { count: transferCount })}
-      </AppText>
       <Row>
-        <Column grows>
+        <Column grows gap="xs">
+          <AppText variant="subheading">
+            {directCount > transferCount
+              ? t('settleUp.reducedPaymentCount', { count: transferCount, directCount })
+              : t('settleUp.paymentCount', { count: transferCount })}
+          </AppText>
           <AppText variant="caption" color="secondaryText">
             {t(isMinimal ? 'settleUp.minimalPlan' : 'settleUp.shortPlan')}
           </AppText>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
 import { SyncNotice } from '../../components/SyncNotice';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
@@ -31,7 +32,8 @@ export function SettleUpScreen({ route, navigation }: ScreenProps<'SettleUp'>): 
   const { groupId } = route.params;
   const view = useGroup(groupId);
   const refreshControl = useSyncRefreshControl();
-  if (!view || view.group.deletedAt) return <UnavailableScreen />;
+  if (!view) return <UnavailableScreen />;
+  if (view.group.deletedAt) return <DeletedGroupScreen view={view} />;
 
   const plans = getRepaymentPlans(view.expenses);
   const isSettled = plans.length === 0;

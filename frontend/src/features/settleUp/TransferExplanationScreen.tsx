@@ -11,6 +11,7 @@ import {
 import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrencySegments } from '../../components/CurrencySegments';
 import { MoneyText } from '../../components/MoneyText';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,7 +25,6 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { ListScreen } from '../../ui/ListScreen';
 import { Notice } from '../../ui/Notice';
-import { Segments } from '../../ui/Segments';
 import {
   buildBalanceItems,
   buildTransferItems,
@@ -105,14 +105,11 @@ function Explanation({
 
   const header = (
     <Column gap="md">
-      {currencies.length > 1 && (
-        <Segments
-          label={t('shared.currency.label')}
-          options={currencies.map((code) => ({ value: code, label: code }))}
-          value={currency}
-          onChange={(code) => navigation.setParams({ currency: code })}
-        />
-      )}
+      <CurrencySegments
+        currencies={currencies}
+        value={currency}
+        onChange={(code) => navigation.setParams({ currency: code })}
+      />
       <Card variant="hero" gap="xs">
         {!group.isPrivatePair && (
           <AppText variant="label" color="onHeroSecondary">
@@ -120,7 +117,9 @@ function Explanation({
           </AppText>
         )}
         <AppText role="heading" variant="subheading" color="onHero">
-          {describePayment(view, parties)}
+          {transfer.plannedMinor === 0
+            ? t('settleUp.explanation.nothingToPay')
+            : describePayment(view, parties)}
         </AppText>
         <MoneyText
           variant="title"

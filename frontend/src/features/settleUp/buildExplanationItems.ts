@@ -103,13 +103,14 @@ export function buildTransferItems(
   { direct, adjustments, plannedMinor }: TransferExplanation,
 ): ExplanationItem[] {
   const directTitle = describeDebt(view, orientParties(parties, direct.totalMinor));
+  const isOnlyRerouted = direct.entries.length === 0 && adjustments.length > 0;
   return [
     {
       type: 'heading',
       key: 'transferHeading',
       title: i18n.t('settleUp.explanation.transferHeading'),
     },
-    buildItemizedTerm('direct', directTitle, direct),
+    ...(isOnlyRerouted ? [] : [buildItemizedTerm('direct', directTitle, direct)]),
     ...adjustments.flatMap((adjustment) =>
       buildAdjustmentTerms(view, parties.fromPersonId, adjustment),
     ),

@@ -3,26 +3,10 @@ import type {
   Transfer,
   TransferParties,
 } from '@tallygrove/core/repayment/repaymentTypes';
-import { getPersonName } from '../../components/personNames';
+import { getPartyNames, getPerspective } from '../../components/personNames';
 import { i18n } from '../../i18n/i18n';
 import type { Formatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
-
-/** Returns the key suffix of a sentence about two people. One about the user is translated apart. */
-function getPerspective(
-  { me }: GroupView,
-  parties: TransferParties,
-): 'FromYou' | 'ToYou' | 'Between' {
-  if (parties.fromPersonId === me.id) return 'FromYou';
-  return parties.toPersonId === me.id ? 'ToYou' : 'Between';
-}
-
-function getPartyNames(view: GroupView, parties: TransferParties): { from: string; to: string } {
-  return {
-    from: getPersonName(view, parties.fromPersonId),
-    to: getPersonName(view, parties.toPersonId),
-  };
-}
 
 export function describePayment(view: GroupView, parties: TransferParties): string {
   return i18n.t(
@@ -72,8 +56,8 @@ export function formatPlanText(
   const heading = view.group.isPrivatePair
     ? i18n.t('settleUp.shareHeadingPrivate')
     : i18n.t('settleUp.shareHeading', { group: view.group.name });
-  const lines = plans.flatMap(({ currency, transfers }) =>
-    transfers.map((transfer) => `• ${formatLine(transfer, currency)}`),
+  const sections = plans.map(({ currency, transfers }) =>
+    transfers.map((transfer) => `• ${formatLine(transfer, currency)}`).join('\n'),
   );
-  return [heading, ...lines].join('\n');
+  return `${heading}\n${sections.join('\n\n')}`;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FORM_SCREEN_NAMES } from '../../components/formScreenNames';
 import { getGroupTitle } from '../../components/personNames';
 import { useAppState } from '../../store/hooks';
 import type { QueueEntry } from '../../sync/queueEntry';
 import { Button } from '../../ui/Button';
-import { FORM_SCREEN_NAMES } from '../expenseDetail/formScreenNames';
 import { listMutationContents } from './listMutationContents';
 
 /** One button for each expense or payment in a refused entry whose group can still be written to. */

@@ -7,8 +7,8 @@ import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
 import type { QueueEntry } from '../../sync/queueEntry';
 import { Button } from '../../ui/Button';
+import { applyConflictedEntry } from '../expenseDetail/applyConflictedEntry';
 import { restoreMember } from '../groupSettings/restoreMember';
-import { applyConflictedEntry } from './applyConflictedEntry';
 
 interface ResendButtonProps {
   entry: QueueEntry;

@@ -61,6 +61,10 @@ export function getMutationTitle(state: AppState, mutation: Mutation): string {
       return i18n.t(`unsentChanges.titles.${mutation.type}`, { name: getTitleById(mutation.id) });
     case 'createSettlement':
       return i18n.t('unsentChanges.titles.createSettlement', { count: mutation.payments.length });
+    case 'updateSeries':
+      return i18n.t('unsentChanges.titles.updateSeries', {
+        name: getContentTitle(view, mutation.content),
+      });
     case 'stopSeries': {
       const series = view?.series.find(({ id }) => id === mutation.seriesId);
       return i18n.t('unsentChanges.titles.stopSeries', {

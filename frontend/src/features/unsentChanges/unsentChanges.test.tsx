@@ -1,4 +1,4 @@
-import { createTestContent } from '@tallygrove/core/testing/factories';
+import { buildCreation, buildDeletion, buildEdit } from '@tallygrove/dev/testing/testMutations';
 import { screen, waitFor } from '@testing-library/react-native';
 import { uuidv7 } from 'uuidv7';
 import { createUser } from '../../../testing/backend';
@@ -16,32 +16,6 @@ beforeEach(async () => {
   group = await ana.createGroup({ placeholderNames: ['Ben'] });
   device = await createTestDevice(ana);
 });
-
-function buildCreation(options) {
-  const { groupId, personIds } = group;
-  const content = createTestContent({ paidBy: personIds[0], splitBetween: personIds, ...options });
-  return { type: 'createExpense', id: uuidv7(), groupId, content, timeZone: 'UTC' };
-}
-
-function buildEdit(id, amountMinor) {
-  return {
-    ...buildCreation({ amountMinor }),
-    type: 'updateExpense',
-    id,
-    baseVersion: 1,
-    seriesScope: 'single',
-  };
-}
-
-function buildDeletion(id) {
-  return {
-    type: 'deleteExpense',
-    id,
-    groupId: group.groupId,
-    baseVersion: 1,
-    seriesScope: 'single',
-  };
-}
 
 /** Opens Unsent changes on a device that saved `mutations` in an earlier run. */
 async function launchWithQueue(mutations, entryOverrides) {
@@ -69,7 +43,7 @@ function expectServerExpenses(expectedExpenses) {
 
 it('lists a pending change until it is sent', async () => {
   device.setOffline(true);
-  await launchWithQueue([buildCreation({ description: 'Taxi' })]);
+  await launchWithQueue([buildCreation(group, { description: 'Taxi' })]);
   await screen.findByText('Add “Taxi”');
 
   device.setOffline(false);
@@ -80,8 +54,8 @@ it('lists a pending change until it is sent', async () => {
 describe('a conflict', () => {
   it('applies my edit on the current version', async () => {
     const id = await ana.addExpense(group);
-    await ana.mutate(buildEdit(id, 2000));
-    await launchWithQueue([buildEdit(id, 1500)]);
+    await ana.mutate(buildEdit(group, id, 1, { amountMinor: 2000 }));
+    await launchWithQueue([buildEdit(group, id, 1, { amountMinor: 1500 })]);
     await screen.findByLabelText('Amount: from $20.00 to $15.00');
 
     await press('Apply mine');
@@ -91,8 +65,8 @@ describe('a conflict', () => {
 
   it('applies my deletion on the current version', async () => {
     const id = await ana.addExpense(group);
-    await ana.mutate(buildEdit(id, 2000));
-    await launchWithQueue([buildDeletion(id)]);
+    await ana.mutate(buildEdit(group, id, 1, { amountMinor: 2000 }));
+    await launchWithQueue([buildDeletion(group, id, 1)]);
     await screen.findByText('Delete “Dinner”');
 
     await press('Apply mine');
@@ -102,8 +76,8 @@ describe('a conflict', () => {
 
   it('restores a deleted expense to apply my edit', async () => {
     const id = await ana.addExpense(group);
-    await ana.mutate(buildDeletion(id));
-    await launchWithQueue([buildEdit(id, 1500)]);
+    await ana.mutate(buildDeletion(group, id, 1));
+    await launchWithQueue([buildEdit(group, id, 1, { amountMinor: 1500 })]);
 
     await press('Restore and apply mine');
 
@@ -117,13 +91,13 @@ describe('an expense that is rejected because Ben was removed', () => {
   });
 
   it('shows the reason', async () => {
-    await launchWithQueue([buildCreation()]);
+    await launchWithQueue([buildCreation(group)]);
 
     expect(await screen.findByText(/someone who has left the group/)).toBeOnTheScreen();
   });
 
   it('is sent after adding Ben back', async () => {
-    await launchWithQueue([buildCreation({ description: 'Taxi' })]);
+    await launchWithQueue([buildCreation(group, { description: 'Taxi' })]);
 
     await press('Add Ben back');
 
@@ -131,7 +105,7 @@ describe('an expense that is rejected because Ben was removed', () => {
   });
 
   it('is sent after editing Ben out of the split', async () => {
-    await launchWithQueue([buildCreation()]);
+    await launchWithQueue([buildCreation(group)]);
 
     await press('Edit');
     await press(/Ben/, 'checkbox');
@@ -141,7 +115,7 @@ describe('an expense that is rejected because Ben was removed', () => {
   });
 
   it('is discarded with the dependants that the confirmation names', async () => {
-    const creation = buildCreation({ description: 'Taxi' });
+    const creation = buildCreation(group, { description: 'Taxi' });
     const { id: expenseId, groupId } = creation;
     await launchWithQueue([
       creation,
@@ -157,8 +131,31 @@ describe('an expense that is rejected because Ben was removed', () => {
   });
 });
 
+it('sends a rejected series edit after editing a removed person out of it', async () => {
+  const {
+    groupId,
+    personIds: [anaId, benId],
+  } = group;
+  const monthlyBill = { recurrence: 'monthly', date: '2150-01-31' };
+  await ana.addExpense(group, { ...monthlyBill, splitBetween: [anaId] });
+  await ana.http.delete(`/groups/${groupId}/people/${benId}`);
+  const [{ id: seriesId }] = (await ana.fetchGroup(groupId)).series;
+  const { content } = buildCreation(group, { ...monthlyBill, amountMinor: 2000 });
+  await launchWithQueue([{ type: 'updateSeries', groupId, seriesId, content }]);
+
+  await press('Edit');
+  await press(/Ben/, 'checkbox');
+  await press('Save');
+
+  await waitFor(async () =>
+    expect((await ana.fetchGroup(groupId)).series[0].template.shares).toMatchObject([
+      { personId: anaId, owedMinor: 2000 },
+    ]),
+  );
+});
+
 it('sends an entry again that was lost in a server restore', async () => {
-  await launchWithQueue([buildCreation({ description: 'Taxi' })], {
+  await launchWithQueue([buildCreation(group, { description: 'Taxi' })], {
     status: 'rejected',
     error: { code: 'missing_after_restore', message: '' },
   });
@@ -169,7 +166,7 @@ it('sends an entry again that was lost in a server restore', async () => {
 });
 
 it('lists an unreadable entry until it is discarded', async () => {
-  await launchWithQueue([buildCreation()], { formatVersion: 99 });
+  await launchWithQueue([buildCreation(group)], { formatVersion: 99 });
   await screen.findByText('A change that can’t be read');
 
   await press('Discard: A change that can’t be read');

@@ -1,6 +1,6 @@
 import type { ConversionSource } from '@tallygrove/core/api/expenseSchemas';
-import { i18n } from '../../i18n/i18n';
-import type { Formatters } from '../../i18n/useFormatters';
+import { i18n } from '../i18n/i18n';
+import type { Formatters } from '../i18n/useFormatters';
 
 const RATE_SIGNIFICANT_DIGITS = 6;
 

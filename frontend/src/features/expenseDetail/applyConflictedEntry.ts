@@ -1,7 +1,7 @@
 import { isVersionedMutation } from '@tallygrove/core/sync/mutations';
 import type { Session } from '../../session/openSession';
 import type { QueueEntry } from '../../sync/queueEntry';
-import { getCurrentExpense, restoreExpense } from '../expenseDetail/expenseCommands';
+import { getCurrentExpense, restoreExpense } from './expenseCommands';
 
 /** Queues a conflicted write again on the current version. An edit of a deleted expense restores it first. */
 export async function applyConflictedEntry(

@@ -1,5 +1,5 @@
 import type { ExpenseKind } from '@tallygrove/core/expenses/expenseEnums';
-import type { SignedInParams } from '../../navigation/routes';
+import type { SignedInParams } from '../navigation/routes';
 
 /** The screen that edits each kind of entry. */
 export const FORM_SCREEN_NAMES = {

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button';
-import { RowGroup } from '../../ui/RowGroup';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/RowGroup';
 
 interface CollapsibleRowGroupProps {
   collapsedRowCount: number;

@@ -1,10 +1,8 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
-import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import type { ReactNode } from 'react';
-import { PersonAvatar } from '../../components/PersonAvatar';
-import { getPersonLabel } from '../../components/personNames';
-import { i18n } from '../../i18n/i18n';
-import type { GroupView } from '../../store/appStore';
+import type { GroupView } from '../store/appStore';
+import { PersonAvatar } from './PersonAvatar';
+import { getPersonLabel, getRemovalLabel } from './personNames';
 
 interface PersonOption {
   value: string;
@@ -17,7 +15,7 @@ export function listPersonOptions(view: GroupView, people: Person[]): PersonOpti
   return people.map((person) => ({
     value: person.id,
     label: getPersonLabel(view, person.id),
-    subtitle: isActivePerson(person) ? undefined : i18n.t('expenseForm.removedPerson.label'),
+    subtitle: getRemovalLabel(person),
     leading: <PersonAvatar person={person} size={32} />,
   }));
 }

@@ -3,10 +3,10 @@ import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getGroupTitle, getPersonName } from '../../components/personNames';
-import type { GroupView } from '../../store/appStore';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import type { GroupView } from '../store/appStore';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { getGroupTitle, getPersonName } from './personNames';
 
 /** Shown in place of a screen that belongs to a deleted group. */
 export function DeletedGroupScreen({ view }: { view: GroupView }): ReactNode {

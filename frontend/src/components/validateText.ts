@@ -1,5 +1,5 @@
 import { isStorableText } from '@tallygrove/core/storableText';
-import { i18n } from '../../i18n/i18n';
+import { i18n } from '../i18n/i18n';
 
 /** Returns the error for a text field. The input's own `maxLength` would truncate a paste silently. */
 export function validateText(text: string, maxLength: number): string | undefined {

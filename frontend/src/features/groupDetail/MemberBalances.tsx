@@ -6,16 +6,16 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BalanceSummary, LabelledAmounts } from '../../components/BalanceSummary';
+import { BalanceSummary } from '../../components/BalanceSummary';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import type { GroupView } from '../../store/appStore';
 import { getBalances, getMyBalances } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Column, SplitRow } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
+import { RowText } from '../../ui/RowText';
 import { Touchable } from '../../ui/Touchable';
 
 const styles = StyleSheet.create({
@@ -31,31 +31,26 @@ const styles = StyleSheet.create({
 function MemberBalanceRow({ view, person }: { view: GroupView; person: Person }): ReactNode {
   const { t } = useTranslation();
   const balances = getPersonBalances(getBalances(view.expenses), person.id);
-  const amounts = (
-    <Column gap="xs">
-      <LabelledAmounts
-        label={t('groupDetail.balances.isOwed')}
-        amounts={balances.filter(({ amountMinor }) => amountMinor > 0)}
-      />
-      <LabelledAmounts
-        label={t('groupDetail.balances.owes')}
-        amounts={balances.filter(({ amountMinor }) => amountMinor < 0)}
-      />
-    </Column>
+  const summary = (
+    <BalanceSummary
+      balances={balances}
+      owedLabel={t('groupDetail.balances.isOwed')}
+      owingLabel={t('groupDetail.balances.owes')}
+    />
   );
   return (
     <Column accessible role="group">
       <ListRow
         leading={<PersonAvatar person={person} size={32} />}
         title={person.name}
-        trailing={balances.length > 0 ? amounts : <BalanceSummary balances={balances} />}
+        trailing={summary}
       />
     </Column>
   );
 }
 
 /** The user's balance, which expands to the other members' balances. */
-export function BalancesCard({ view }: { view: GroupView }): ReactNode {
+export function MemberBalances({ view }: { view: GroupView }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const otherMembers = view.people.filter(
@@ -72,10 +67,10 @@ export function BalancesCard({ view }: { view: GroupView }): ReactNode {
       >
         <Column grows>
           <SplitRow trailing={<BalanceSummary balances={getMyBalances(view)} />}>
-            <AppText variant="strong">{t('groupDetail.balances.title')}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {t(isExpanded ? 'groupDetail.balances.hide' : 'groupDetail.balances.show')}
-            </AppText>
+            <RowText
+              title={t('groupDetail.balances.title')}
+              subtitle={t(isExpanded ? 'groupDetail.balances.hide' : 'groupDetail.balances.show')}
+            />
           </SplitRow>
         </Column>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" />
