@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { registerAppLinkRoutes } from './appLinks/routes.ts';
 import type { Dependencies } from './dependencies.ts';
+import { AccessLogController } from './http/AccessLogController.ts';
 import type { App } from './http/appTypes.ts';
 import { handleError } from './http/handleError.ts';
 import { registerSecurityPlugins } from './http/registerSecurityPlugins.ts';
@@ -19,12 +20,15 @@ import { registerApiRoutes } from './registerApiRoutes.ts';
 
 /** The time to receive a whole request, long enough for an upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 300_000;
+/** A sync page compresses about twice as fast as at the default level, and is little larger. */
+const GZIP_LEVEL = 3;
 
 export async function buildApp(dependencies: Dependencies): Promise<App> {
   const { settings } = dependencies;
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
     loggerInstance,
+    logController: new AccessLogController(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: settings.trustedProxies ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -38,7 +42,11 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
 
   await registerSecurityPlugins(app, settings);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   await app.register(fastifySwagger, {
     openapi: {
       info: { title: 'Tallygrove API', version: '1' },

@@ -140,6 +140,15 @@ describe('unread marks', () => {
     expect((await fetchPage(ben)).items[0]?.isUnread).toBe(true);
   });
 
+  it('counts at most 100 unread events across groups', async () => {
+    const { ana, ben, group } = await createSharedGroup();
+    for (const sharedGroup of [group, await ana.createGroup({ members: [ben] })]) {
+      for (let count = 0; count < 51; count += 1) await ana.addExpense(sharedGroup);
+    }
+
+    expect(await fetchUnreadCount(ben)).toBe(100);
+  });
+
   it('leaves an event unread that arrived after the page was fetched', async () => {
     const { ana, ben, group } = await createSharedGroup();
     await ana.addExpense(group);

@@ -1,11 +1,7 @@
 import type { ActivityType } from '@tallygrove/core/activity/activityTypes';
 import { uuidv7 } from 'uuidv7';
-import { prepareInsert } from '../db/prepareInsert.ts';
 import type { GroupWrite } from '../groups/lockGroup.ts';
 import { enqueueJob } from '../jobs/enqueueJob.ts';
-import { activityEvents } from './tables.ts';
-
-const insertEvent = prepareInsert(activityEvents);
 
 /** Stores an event by the write's actor, and enqueues its notification for the other members. */
 export async function recordActivity(
@@ -16,7 +12,7 @@ export async function recordActivity(
 ): Promise<void> {
   const { db, group, people, actor, now } = write;
   const id = uuidv7();
-  await insertEvent(db, {
+  write.deferredRows.events.push({
     groupId: group.id,
     id,
     actorId: actor.id,

@@ -3,9 +3,10 @@ import { getTableColumns, inArray } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { activityEvents } from '../activity/tables.ts';
 import { listBudgets } from '../budgets/listBudgets.ts';
-import { type ColumnMap, readInBatches } from '../bulk/readInBatches.ts';
+import { type ColumnMap, fetchDriverRows } from '../bulk/readInBatches.ts';
 import { commentColumns, comments } from '../comments/tables.ts';
 import type { Database } from '../db/database.ts';
+import { formatRowAsJson } from '../db/formatRowAsJson.ts';
 import { expenseColumns, expenseRevisions, expenses } from '../expenses/tables.ts';
 import { listMemberships } from '../groups/memberships.ts';
 import { people, personColumns, toGroup } from '../groups/tables.ts';
@@ -13,7 +14,7 @@ import { listInvitations } from '../invitations/listInvitations.ts';
 import { recurringSeries, seriesColumns } from '../recurring/tables.ts';
 import { getUserRow, toUser } from '../users/userQueries.ts';
 
-const BATCH_ROW_COUNT = 40;
+const BATCH_ROW_COUNT = 100;
 
 interface Collection {
   table: PgTable & { groupId: PgColumn; id: PgColumn };
@@ -54,16 +55,14 @@ async function* generateArrayItems(
   { table, columns }: Collection,
   groupIds: string[],
 ): AsyncGenerator<string> {
-  const batches = readInBatches(snapshot, {
-    table,
-    columns,
-    where: inArray(table.groupId, groupIds),
-    orderBy: [table.groupId, table.id],
-    batchRowCount: BATCH_ROW_COUNT,
-  });
+  const query = snapshot
+    .select({ json: formatRowAsJson(columns).as('json') })
+    .from(table)
+    .where(inArray(table.groupId, groupIds))
+    .orderBy(table.groupId, table.id);
   let separator = '\n';
-  for await (const rows of batches) {
-    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+  for await (const rows of fetchDriverRows(snapshot, query, BATCH_ROW_COUNT)) {
+    yield separator + rows.map(({ json }) => json).join(',\n');
     separator = ',\n';
   }
 }

@@ -1,6 +1,6 @@
-import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database.ts';
+import { selectJsonRows } from '../db/selectJsonRows.ts';
 
 /**
  * Inserts `rows` through one JSON parameter, because Drizzle's `values` builds a parameter for each
@@ -11,12 +11,5 @@ export async function insertBatch<Table extends PgTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
-  const columnDefinitions = Object.entries(getTableColumns(table))
-    .map(([key, column]) => `"${key}" ${column.getSQLType()}`)
-    .join(', ');
-  await db
-    .insert(table)
-    .select(
-      sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as batch(${sql.raw(columnDefinitions)})`,
-    );
+  await db.insert(table).select(selectJsonRows(table, JSON.stringify(rows)));
 }

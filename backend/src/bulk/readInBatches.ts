@@ -1,4 +1,4 @@
-import { type InferModelFromColumns, type SQL, sql } from 'drizzle-orm';
+import { type InferModelFromColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database.ts';
 import { pauseBetweenBatches } from './batching.ts';
@@ -27,6 +27,23 @@ function decodeRow<Columns extends ColumnMap>(
 }
 
 /** Yields non-empty batches from a cursor. `snapshot` is a transaction with no other open cursor. */
+export async function* fetchDriverRows(
+  snapshot: Database,
+  query: SQLWrapper,
+  batchRowCount: number,
+): AsyncGenerator<Record<string, unknown>[]> {
+  await snapshot.execute(sql`declare batch_cursor no scroll cursor for ${query}`);
+  const fetchStatement = sql.raw(`fetch ${batchRowCount} from batch_cursor`);
+  while (true) {
+    const { rows } = await snapshot.execute(fetchStatement);
+    if (rows.length === 0) break;
+    yield rows;
+    await pauseBetweenBatches();
+  }
+  await snapshot.execute(sql`close batch_cursor`);
+}
+
+/** Like `fetchDriverRows`, for the decoded columns of one table. */
 export async function* readInBatches<Columns extends ColumnMap>(
   snapshot: Database,
   { table, columns, where, orderBy, batchRowCount }: BatchQuery<Columns>,
@@ -39,14 +56,7 @@ export async function* readInBatches<Columns extends ColumnMap>(
     .from(table)
     .where(where)
     .orderBy(...orderBy);
-  await snapshot.execute(sql`declare batch_cursor no scroll cursor for ${query}`);
-
-  const fetchStatement = sql.raw(`fetch ${batchRowCount} from batch_cursor`);
-  while (true) {
-    const { rows } = await snapshot.execute(fetchStatement);
-    if (rows.length === 0) break;
+  for await (const rows of fetchDriverRows(snapshot, query, batchRowCount)) {
     yield rows.map((row) => decodeRow(columns, row));
-    await pauseBetweenBatches();
   }
-  await snapshot.execute(sql`close batch_cursor`);
 }

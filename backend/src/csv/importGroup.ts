@@ -72,6 +72,6 @@ export async function importGroup(
     await insertRows(groupWrite, batch, personIds, firstSequence + startIndex);
     await pauseBetweenBatches();
   }
-  await insertFirstRevisions(groupWrite, rows.length);
+  await insertFirstRevisions(groupWrite);
   await recordActivity(groupWrite, 'group_imported', header.groupId);
 }

@@ -28,8 +28,9 @@ import {
 } from '../recurring/scheduleSeries.ts';
 import type { Write } from '../sync/runWrite.ts';
 import { getExpense } from './getExpense.ts';
-import { buildRevisionRow, insertRevision } from './revisions.ts';
+import { buildRevisionRow } from './revisions.ts';
 import { buildNewExpense, insertExpense, saveExpenseVersion } from './saveExpense.ts';
+import { expenseRevisions } from './tables.ts';
 
 /** The new version, or the version conflict. */
 type VersionedResult = MutationResult | DomainError;
@@ -81,7 +82,7 @@ export async function updateExpense(
   if (conflict) {
     assertValidContent(edited);
     assertPeopleInGroup(getParticipantIds(edited), write.people);
-    await insertRevision(write.db, {
+    await write.db.insert(expenseRevisions).values({
       ...buildRevisionRow(write, edited, 'edited'),
       isApplied: false,
     });

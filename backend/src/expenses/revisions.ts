@@ -3,13 +3,10 @@ import { getExpenseContent } from '@tallygrove/core/expenses/expenseContent';
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
 import type { Database } from '../db/database.ts';
-import { prepareInsert } from '../db/prepareInsert.ts';
 import type { GroupWrite } from '../groups/lockGroup.ts';
 import { expenseRevisions } from './tables.ts';
 
 const MAX_LISTED_REVISION_COUNT = 100;
-
-export const insertRevision = prepareInsert(expenseRevisions);
 
 export function buildRevisionRow(
   write: GroupWrite,

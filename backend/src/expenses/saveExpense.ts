@@ -2,44 +2,35 @@ import type { Expense, ExpenseContent, ExpenseRevision } from '@tallygrove/core/
 import { DomainError } from '@tallygrove/core/errors';
 import { assertValidChange } from '@tallygrove/core/expenses/assertValidChange';
 import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
-import { and, eq, sql } from 'drizzle-orm';
-import { memoizeQuery } from '../db/memoizeQuery.ts';
-import { prepareInsert } from '../db/prepareInsert.ts';
-import type { GroupWrite } from '../groups/lockGroup.ts';
-import { groups } from '../groups/tables.ts';
+import { and, eq } from 'drizzle-orm';
+import { type GroupWrite, updateGroup } from '../groups/lockGroup.ts';
 import { attachReceipt } from '../images/attachReceipt.ts';
-import { buildRevisionRow, insertRevision } from './revisions.ts';
-import { expenses } from './tables.ts';
-
-const insertExpenseRow = prepareInsert(expenses);
-
-const getUpdateTotalQuery = memoizeQuery((db) =>
-  db
-    .update(groups)
-    .set({ absoluteTotalMinor: sql`${sql.placeholder('absoluteTotalMinor')}` })
-    .where(eq(groups.id, sql.placeholder('groupId')))
-    .prepare('update_absolute_total'),
-);
+import { insertExpenseRows } from './insertExpenseRows.ts';
+import { buildRevisionRow } from './revisions.ts';
+import { expenseRevisions, expenses } from './tables.ts';
 
 function getAbsoluteMinor({ deletedAt, amountMinor }: Expense): number {
   return deletedAt ? 0 : Math.abs(amountMinor);
 }
 
 /** Keeps the group's absolute total, and so every balance, within the safe integer range. */
-export async function addToAbsoluteTotal(
-  write: GroupWrite,
-  differenceMinor: number,
-): Promise<void> {
-  if (differenceMinor === 0) return;
-  const absoluteTotalMinor = write.group.absoluteTotalMinor + differenceMinor;
+function calculateAbsoluteTotal({ group }: GroupWrite, differenceMinor: number): number {
+  const absoluteTotalMinor = group.absoluteTotalMinor + differenceMinor;
   if (!Number.isSafeInteger(absoluteTotalMinor)) {
     throw new DomainError(
       'group_amount_limit',
       "the sum of a group's absolute amounts must be less than 2^53",
     );
   }
-  await getUpdateTotalQuery(write.db).execute({ groupId: write.group.id, absoluteTotalMinor });
-  write.group = { ...write.group, absoluteTotalMinor };
+  return absoluteTotalMinor;
+}
+
+export async function addToAbsoluteTotal(
+  write: GroupWrite,
+  differenceMinor: number,
+): Promise<void> {
+  if (differenceMinor === 0) return;
+  await updateGroup(write, { absoluteTotalMinor: calculateAbsoluteTotal(write, differenceMinor) });
 }
 
 /** Builds version 1 of an expense, created by the write's actor at the write's sequence. */
@@ -67,13 +58,13 @@ export async function insertExpense(
   occurrenceIndex: number | null = null,
 ): Promise<void> {
   assertValidChange(null, expense, write.people);
-  await addToAbsoluteTotal(write, getAbsoluteMinor(expense));
-  await insertExpenseRow(write.db, {
-    ...expense,
-    occurrenceIndex,
-    changeSequence: write.group.changeSequence,
+  const absoluteTotalMinor = calculateAbsoluteTotal(write, getAbsoluteMinor(expense));
+  await insertExpenseRows(write.db, {
+    expense: { ...expense, occurrenceIndex, changeSequence: write.group.changeSequence },
+    revision: buildRevisionRow(write, expense, 'created'),
+    absoluteTotalMinor,
   });
-  await insertRevision(write.db, buildRevisionRow(write, expense, 'created'));
+  write.group = { ...write.group, absoluteTotalMinor };
   await attachReceipt(write, expense);
 }
 
@@ -91,7 +82,7 @@ export async function saveExpenseVersion(
     .update(expenses)
     .set({ ...expense, changeSequence: write.group.changeSequence })
     .where(and(eq(expenses.groupId, expense.groupId), eq(expenses.id, expense.id)));
-  await insertRevision(write.db, buildRevisionRow(write, expense, action));
+  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, action));
   if (expense.receiptUrl !== previous.receiptUrl) await attachReceipt(write, expense);
   return expense;
 }

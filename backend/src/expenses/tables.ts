@@ -65,7 +65,11 @@ export const expenses = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.id] }),
-    uniqueIndex().on(table.groupId, table.changeSequence),
+    // Every row satisfies this predicate. It keeps a lookup by id on the primary key: without
+    // statistics the planner could choose this index instead, and scan the whole group.
+    uniqueIndex()
+      .on(table.groupId, table.changeSequence)
+      .where(sql`change_sequence is not null`),
     uniqueIndex()
       .on(table.groupId, table.seriesId, table.occurrenceIndex)
       .where(sql`occurrence_index is not null`),

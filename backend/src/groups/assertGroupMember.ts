@@ -31,13 +31,17 @@ export function findMember(groupPeople: Person[], userId: string): Person | unde
 }
 
 /** The one membership check. Anyone but a current member gets the same 404 as for an unknown group. */
+export function getMember(groupPeople: Person[], userId: string, groupId: string): Person {
+  const member = findMember(groupPeople, userId);
+  if (!member) throw createGroupNotFoundError(groupId);
+  return member;
+}
+
 export async function assertGroupMember(
   db: Database,
   userId: string,
   groupId: string,
 ): Promise<{ actor: Person; people: Person[] }> {
   const groupPeople = await listPeople(db, groupId);
-  const actor = findMember(groupPeople, userId);
-  if (!actor) throw createGroupNotFoundError(groupId);
-  return { actor, people: groupPeople };
+  return { actor: getMember(groupPeople, userId, groupId), people: groupPeople };
 }

@@ -1,15 +1,15 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
-import { eq, sql } from 'drizzle-orm';
-import { memoizeQuery } from '../db/memoizeQuery.ts';
+import { eq } from 'drizzle-orm';
 import type { Write } from '../sync/runWrite.ts';
 import {
   assertGroupMember,
   createGroupNotFoundError,
   findMember,
-  listPeople,
+  getMember,
 } from './assertGroupMember.ts';
+import { incrementChangeSequence } from './incrementChangeSequence.ts';
 import { type GroupRow, groups, memberships } from './tables.ts';
 
 /** A write that holds a group's lock. It stamps each changed row with `group.changeSequence`. */
@@ -18,28 +18,6 @@ export interface GroupWrite extends Write {
   people: Person[];
   /** The person that revisions and activity events name. */
   actor: Person;
-}
-
-const getIncrementSequenceQuery = memoizeQuery((db) =>
-  db
-    .update(groups)
-    .set({
-      changeSequence: sql`${groups.changeSequence} + 1`,
-      updatedAt: sql`coalesce(${sql.placeholder('updatedAt')}, ${groups.updatedAt})`,
-    })
-    .where(eq(groups.id, sql.placeholder('groupId')))
-    .returning()
-    .prepare('increment_change_sequence'),
-);
-
-async function incrementChangeSequence(
-  write: Write,
-  groupId: string,
-  updatedAt: string | null,
-): Promise<GroupRow> {
-  const [group] = await getIncrementSequenceQuery(write.db).execute({ groupId, updatedAt });
-  if (!group) throw createGroupNotFoundError(groupId);
-  return group;
 }
 
 function createGroupWrite(
@@ -64,9 +42,8 @@ export async function lockGroupIncludingDeleted(
   userId: string,
   groupId: string,
 ): Promise<GroupWrite> {
-  const group = await incrementChangeSequence(write, groupId, write.now);
-  const { people, actor } = await assertGroupMember(write.db, userId, groupId);
-  return createGroupWrite(write, group, people, actor);
+  const { group, people } = await incrementChangeSequence(write.db, groupId, write.now);
+  return createGroupWrite(write, group, people, getMember(people, userId, groupId));
 }
 
 /**
@@ -115,8 +92,7 @@ export async function lockGroupAsPerson(
   groupId: string,
   personId: string,
 ): Promise<GroupWrite> {
-  const group = await incrementChangeSequence(write, groupId, write.now);
-  const people = await listPeople(write.db, groupId);
+  const { group, people } = await incrementChangeSequence(write.db, groupId, write.now);
   const actor = people.find(({ id }) => id === personId);
   if (!actor)
     throw new DomainError('person_not_in_group', `personId (${personId}) is not in this group`);
@@ -132,8 +108,7 @@ export async function lockUserGroups(write: Write, userId: string): Promise<Grou
     .orderBy(memberships.groupId);
   const groupWrites: GroupWrite[] = [];
   for (const { groupId } of rows) {
-    const group = await incrementChangeSequence(write, groupId, null);
-    const people = await listPeople(write.db, groupId);
+    const { group, people } = await incrementChangeSequence(write.db, groupId, null);
     // A concurrent write can remove the user until this one holds the group's lock.
     const actor = findMember(people, userId);
     if (actor) groupWrites.push(createGroupWrite(write, group, people, actor));

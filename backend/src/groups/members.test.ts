@@ -7,11 +7,15 @@ import {
   requestRemoval,
 } from '@tallygrove/dev/testing/memberRequests';
 import { startTestServer } from '@tallygrove/dev/testing/startTestServer';
+import { buildCreation, buildDeletion } from '@tallygrove/dev/testing/testMutations';
 import type { TestGroup, TestUser } from '@tallygrove/dev/testing/testUser';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
+import { expenses } from '../expenses/tables.ts';
 import { runWrite } from '../sync/runWrite.ts';
 import { detachUserFromGroups } from './detachUserFromGroups.ts';
+import { lockGroup } from './lockGroup.ts';
+import { removePerson } from './memberChanges.ts';
 import { groups } from './tables.ts';
 
 const server = await startTestServer();
@@ -24,6 +28,14 @@ async function createFlat() {
   const group = await ana.createGroup({ members: [ben, cleo] });
   const [anaId, benId, cleoId] = group.personIds;
   return { ana, ben, cleo, group, groupId: group.groupId, anaId, benId, cleoId };
+}
+
+async function waitForBlockedQuery() {
+  const query =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  await expect
+    .poll(async () => (await server.dependencies.pool.query(query)).rowCount, { timeout: 60_000 })
+    .toBe(1);
 }
 
 function recordPayment(
@@ -125,6 +137,48 @@ describe('removing', () => {
     await ana.addExpense(group);
 
     expect((await requestRemoval(ana, groupId, cleoId)).data.code).toBe('balance_not_settled');
+  });
+
+  it("refuses a write that waited for the lock during its author's removal", async () => {
+    const { ana, cleo, group, groupId, cleoId } = await createFlat();
+
+    const { response } = await runWrite(server.dependencies, async (write) => {
+      await removePerson(await lockGroup(write, ana.user.id, groupId), cleoId);
+      const blockedResponse = cleo.sendMutation(
+        buildCreation(group, { splitBetween: group.personIds.slice(0, 2) }),
+      );
+      await waitForBlockedQuery();
+      return { response: blockedResponse };
+    });
+
+    expect((await response).data.code).toBe('group_not_found');
+  });
+
+  it('ignores a deleted expense', async () => {
+    const { ana, group, groupId, cleoId } = await createFlat();
+    await ana.mutate(buildDeletion(group, await ana.addExpense(group), 1));
+
+    expect((await requestRemoval(ana, groupId, cleoId)).status).toBe(200);
+  });
+
+  it('refuses a member with opposite balances in two currencies', async () => {
+    const { ana, group, groupId, anaId, cleoId } = await createFlat();
+    await ana.addExpense(group, { currency: 'USD', paidBy: anaId, splitBetween: [cleoId] });
+    await ana.addExpense(group, { currency: 'EUR', paidBy: cleoId, splitBetween: [anaId] });
+
+    expect((await requestRemoval(ana, groupId, cleoId)).data.code).toBe('balance_not_settled');
+  });
+
+  it('refuses a member with equal pending payments in both directions', async () => {
+    const { ana, group, groupId, anaId, cleoId } = await createFlat();
+    await recordPayment(ana, group, anaId, cleoId);
+    await recordPayment(ana, group, cleoId, anaId);
+    await server.dependencies.db
+      .update(expenses)
+      .set({ paymentStatus: 'pending' })
+      .where(eq(expenses.groupId, groupId));
+
+    expect((await requestRemoval(ana, groupId, cleoId)).data.code).toBe('payment_pending');
   });
 
   it('refuses the last member with an account', async () => {

@@ -1,6 +1,6 @@
 import type { DefaultSplit, Group } from '@tallygrove/core/api/groupSchemas';
 import { GROUP_TYPES } from '@tallygrove/core/groups/groupTypes';
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import {
   boolean,
   integer,
@@ -67,6 +67,9 @@ export const people = pgTable(
   (table) => [
     primaryKey({ columns: [table.groupId, table.id] }),
     uniqueIndex().on(table.userId, table.groupId),
+    index()
+      .on(table.email)
+      .where(sql`email is not null`),
   ],
 );
 

@@ -5,7 +5,6 @@ import { and, eq } from 'drizzle-orm';
 import pg from 'pg';
 import type { Session } from '../auth/sessions.ts';
 import type { Database } from '../db/database.ts';
-import { prepareInsert } from '../db/prepareInsert.ts';
 import { unwrapQueryError } from '../db/unwrapQueryError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { runWrite, type Write } from './runWrite.ts';
@@ -25,8 +24,6 @@ interface MutationKey {
 
 /** A thrown DomainError rolls the transaction back. A returned one commits it, then is thrown. */
 type ApplyMutation = (write: Write, userId: string) => Promise<MutationResult | DomainError | void>;
-
-const insertOutcome = prepareInsert(mutationOutcomes);
 
 function toFinalRefusal(error: unknown): DomainError | null {
   if (error instanceof DomainError)
@@ -75,7 +72,7 @@ export async function runMutation(
     const result = (await applyMutation(write, session.userId)) ?? {};
     const newOutcome: MutationOutcome =
       result instanceof DomainError ? { error: result.toBody() } : { result };
-    await insertOutcome(write.db, { ...key, outcome: newOutcome, createdAt: write.now });
+    write.deferredRows.outcomes.push({ outcome: newOutcome, createdAt: write.now, ...key });
     return newOutcome;
   }).catch((error: unknown) => resolveFailedMutation(dependencies.db, key, error));
 
