@@ -9,7 +9,7 @@ const BUNDLE_DIRECTORIES = [
   'frontend/dist/native/_expo/static/js/ios',
   'frontend/dist/native/_expo/static/js/android',
 ];
-const FORBIDDEN_SOURCE = /(^|\/)(dev|e2e|bench|testing|__mocks__)\//;
+const FORBIDDEN_SOURCE = /(^|\/)(dev|e2e|bench|testing|__mocks__)\/|\.test\.tsx?$/;
 
 function listProjectSources(bundleDirectory: string): string[] {
   const directory = path.join(ROOT_DIRECTORY, bundleDirectory);

@@ -2,11 +2,10 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from './features/recovery/CrashScreen';
 import { AppNavigation } from './navigation/AppNavigation';
+import { InputProviders } from './platform/InputProviders';
 import { logError } from './platform/logError';
 import type { Services } from './services';
 import { PreferencesProvider } from './session/PreferencesProvider';
@@ -22,27 +21,22 @@ export function App({ services }: { services: Services }): ReactNode {
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <PreferencesProvider keyValueStore={services.keyValueStore}>
-            <ErrorBoundary
-              fallbackRender={({ resetErrorBoundary }) => (
-                <CrashScreen
-                  keyValueStore={services.keyValueStore}
-                  onRestart={resetErrorBoundary}
-                />
-              )}
-            >
-              <SessionProvider services={services}>
-                <AppNavigation />
-              </SessionProvider>
-            </ErrorBoundary>
-            <ToastHost />
-            <ConfirmationHost />
-          </PreferencesProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <InputProviders>
+        <PreferencesProvider keyValueStore={services.keyValueStore}>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <CrashScreen keyValueStore={services.keyValueStore} onRestart={resetErrorBoundary} />
+            )}
+          >
+            <SessionProvider services={services}>
+              <AppNavigation />
+            </SessionProvider>
+          </ErrorBoundary>
+          <ToastHost />
+          <ConfirmationHost />
+        </PreferencesProvider>
+      </InputProviders>
+    </SafeAreaProvider>
   );
 }

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { useSignInStage } from '../session/useSignInStage';
 import { getColors, type ThemeName, useThemeName } from '../theme/ThemeContext';
 import { FONT_FAMILIES } from '../theme/tokens';
+import { SheetProvider } from '../ui/SheetProvider';
 import { RootNavigator } from './RootNavigator';
 import { useLinking } from './useLinking';
 
@@ -36,9 +36,9 @@ export function AppNavigation(): ReactNode {
       linking={linking}
       onReady={hideSplashScreen}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

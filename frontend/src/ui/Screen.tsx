@@ -1,11 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboardViews';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING, type SpacingName } from '../theme/tokens';
 import { usePageGutter } from './usePageGutter';

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { playSelectionHaptic } from '../platform/haptics';
+import { TransitionPressable } from '../platform/TransitionPressable';
+import { useReducedMotion } from '../platform/useReducedMotion';
 
 const PRESSED_SCALE = 0.97;
-const PRESS_DURATION_MS = 120;
+const PRESS_DURATION = '120ms';
 const DISABLED_OPACITY = 0.45;
 const PRESSED_OPACITY = 0.85;
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -23,7 +22,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
   const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
 
   return (
-    <AnimatedPressable
+    <TransitionPressable
       role="button"
       {...pressableProps}
       onPress={() => {
@@ -38,7 +37,7 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
           opacity: pressableProps.disabled ? DISABLED_OPACITY : enabledOpacity,
           transform: [{ scale: isPressed && !reducesMotion ? PRESSED_SCALE : 1 }],
           transitionProperty: 'transform',
-          transitionDuration: PRESS_DURATION_MS,
+          transitionDuration: PRESS_DURATION,
         },
       ]}
     />

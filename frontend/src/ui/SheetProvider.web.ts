@@ -1,0 +1,2 @@
+// On the web a sheet is a dialog, which has its own portal.
+export { Fragment as SheetProvider } from 'react';
