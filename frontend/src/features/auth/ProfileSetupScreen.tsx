@@ -12,7 +12,8 @@ import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { saveProfile } from '../account/saveProfile';
-import { AuthHeading, Wordmark } from './AuthHeading';
+import { AuthHeading } from './AuthHeading';
+import { BrandCard } from './BrandCard';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export function ProfileSetupScreen(): ReactNode {
         </>
       }
     >
-      <Wordmark />
+      <BrandCard />
       <AuthHeading title={t('auth.setupTitle')} message={t('auth.setupMessage')} />
       <ErrorNotice message={submit.errorMessage} />
       <FormTextField

@@ -10,7 +10,8 @@ import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { AuthHeading, Wordmark } from './AuthHeading';
+import { AuthHeading } from './AuthHeading';
+import { BrandCard } from './BrandCard';
 import { LegalLinks } from './LegalLinks';
 import { PasswordField } from './PasswordField';
 import { requestSignInCode } from './requestSignInCode';
@@ -23,12 +24,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     defaultValues: { email: '', password: '' },
   });
 
-  const submitForm = handleSubmit(async ({ email, password }) => {
-    if (usesPassword) return signIn({ email, password });
+  const submitEmail = handleSubmit(async ({ email }) => {
     await requestSignInCode(publicApi, email);
     navigation.navigate('VerifyCode', { email: email.trim() });
   });
-  const submit = useAsyncAction(() => submitForm(), 'inline');
+  const submitPassword = handleSubmit((credentials) => signIn(credentials));
+  // Each method has its own action, so that its error does not show for the other.
+  const sendCode = useAsyncAction(() => submitEmail(), 'inline');
+  const signInWithPassword = useAsyncAction(() => submitPassword(), 'inline');
+  const submit = usesPassword ? signInWithPassword : sendCode;
 
   return (
     <Screen
@@ -49,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         </>
       }
     >
-      <Wordmark />
+      <BrandCard />
       <AuthHeading title={t('auth.title')} message={t('auth.purpose')} />
       <Column gap="md">
         <ErrorNotice message={submit.errorMessage} />

@@ -61,6 +61,19 @@ it('signs in with a password', async () => {
   expect(await screen.findByText('Lisbon')).toBeOnTheScreen();
 });
 
+it('hides the password error after switching to an email code', async () => {
+  await renderApp();
+  await press('Use a password instead');
+  await fillField('Email', generateTestEmail());
+  await fillField('Password', 'wrong password');
+  await press('Sign in');
+  await screen.findByText('That password isn’t right for this email.');
+
+  await press('Forgot it? Use an email code');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 it('stays on sign-in with the typed email when the server is unreachable', async () => {
   const device = await renderApp();
   device.setOffline(true);
