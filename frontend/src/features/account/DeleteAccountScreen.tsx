@@ -4,8 +4,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { requestAndSync } from '../../session/requestAndSync';
 import { useSession } from '../../session/SessionContext';
@@ -34,35 +34,27 @@ export function DeleteAccountScreen(): ReactNode {
   const hasOpenBalance = views.some((view) => getMyBalances(view).length > 0);
 
   const deleteAccount = useAsyncAction(async () => {
-    await requestAndSync(session, { method: 'DELETE', url: '/me' });
-    await signOut();
-    showToast(t('account.deletion.done'));
-  }, 'inline');
-
-  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.confirmTitle'),
       message: t('account.deletion.confirmMessage'),
       confirmLabel: t('account.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteAccount.run();
-  }
+    if (!isConfirmed) return;
+    await requestAndSync(session, { method: 'DELETE', url: '/me' });
+    await signOut();
+    showToast(t('account.deletion.done'));
+  }, 'inline');
 
   return (
     <Screen
       gap="md"
       footer={
-        <>
-          <ErrorNotice message={deleteAccount.errorMessage} />
-          <Button
-            isLarge
-            variant="destructive"
-            label={t('account.deletion.action')}
-            onPress={confirmDeletion}
-            isBusy={deleteAccount.isRunning}
-          />
-        </>
+        <SubmitFooter
+          variant="destructive"
+          label={t('account.deletion.action')}
+          action={deleteAccount}
+        />
       }
     >
       <OfflineNotice />

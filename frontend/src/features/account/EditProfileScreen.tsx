@@ -2,14 +2,13 @@ import { LIMITS } from '@tallygrove/core/limits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSession } from '../../session/SessionContext';
 import { useUser } from '../../store/hooks';
-import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -35,14 +34,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const submit = useAsyncAction(() => submitForm(), 'inline');
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice message={submit.errorMessage} />
-          <Button isLarge label={t('shared.save')} onPress={submit.run} isBusy={submit.isRunning} />
-        </>
-      }
-    >
+    <Screen footer={<SubmitFooter label={t('shared.save')} action={submit} />}>
       <OfflineNotice />
       <Column align="center">
         <AvatarEditor />

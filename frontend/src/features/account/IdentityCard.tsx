@@ -4,6 +4,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { AvatarEditor } from '../photos/AvatarEditor';
+import { formatWrappingEmail } from './formatWrappingEmail';
 
 export function IdentityCard(): ReactNode {
   const { name, email } = useUser();
@@ -14,7 +15,7 @@ export function IdentityCard(): ReactNode {
         <Column grows>
           <AppText variant="subheading">{name}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {email}
+            {formatWrappingEmail(email)}
           </AppText>
         </Column>
       </Row>

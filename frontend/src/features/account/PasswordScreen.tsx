@@ -5,8 +5,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { OtpInputRef } from 'react-native-otp-entry';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
@@ -72,16 +72,11 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactNo
   return (
     <Screen
       footer={
-        <>
-          <ErrorNotice message={submit.errorMessage} />
-          <Button
-            isLarge
-            label={t('account.password.save')}
-            onPress={submit.run}
-            isBusy={submit.isRunning}
-            disabled={isCodeSent && code.length < CODE_LENGTH}
-          />
-        </>
+        <SubmitFooter
+          label={t('account.password.save')}
+          action={submit}
+          disabled={isCodeSent && code.length < CODE_LENGTH}
+        />
       }
     >
       <OfflineNotice />

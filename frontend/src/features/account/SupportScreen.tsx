@@ -4,15 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSession } from '../../session/SessionContext';
 import { useUser } from '../../store/hooks';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
@@ -48,19 +47,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice message={submit.errorMessage} />
-          <Button
-            isLarge
-            label={t('account.support.send')}
-            onPress={submit.run}
-            isBusy={submit.isRunning}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SubmitFooter label={t('account.support.send')} action={submit} />}>
       <OfflineNotice />
       <Column gap="xs">
         <AppText role="heading" variant="heading">

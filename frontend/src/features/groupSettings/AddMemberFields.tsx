@@ -71,7 +71,7 @@ export function AddMemberFields({
         ref={input.inputRef}
         hidesLabel
         label={t('groupSettings.add.label')}
-        placeholder={t('groupSettings.add.label')}
+        placeholder={t('groupSettings.add.placeholder')}
         hint={suggestions.length === 0 ? t('groupSettings.add.hint') : undefined}
         error={input.errorMessage}
         value={input.text}

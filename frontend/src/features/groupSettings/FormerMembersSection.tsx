@@ -2,6 +2,7 @@ import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSession } from '../../session/SessionContext';
@@ -11,6 +12,8 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { showToast } from '../../ui/toast';
 import { restoreMember } from './restoreMember';
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });
 
 function FormerMemberRow({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
@@ -27,11 +30,12 @@ function FormerMemberRow({ person }: { person: Person }): ReactNode {
       leading={<PersonAvatar person={{ ...person, avatarUrl: null }} />}
       trailing={
         <Button
-          variant="bordered"
+          variant="ghost"
           label={t('groupSettings.members.addBack')}
           accessibilityLabel={t('groupSettings.members.addBackLabel', { name })}
           onPress={restore.run}
           isBusy={restore.isRunning}
+          style={styles.button}
         />
       }
     />

@@ -2,14 +2,13 @@ import type { NewPerson } from '@tallygrove/core/api/groupSchemas';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useServices, useSession } from '../../session/SessionContext';
 import { useUser } from '../../store/hooks';
-import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -71,19 +70,7 @@ export function GroupCreateScreen({ navigation }: ScreenProps<'GroupCreate'>): R
   }, 'inline');
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice message={create.errorMessage} />
-          <Button
-            isLarge
-            label={t('groupSettings.create')}
-            onPress={create.run}
-            isBusy={create.isRunning}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SubmitFooter label={t('groupSettings.create')} action={create} />}>
       <GroupFields form={form} coverUrl={null} />
       <NewMembersSection input={memberInput} people={people} onChange={setPeople} />
       <RowGroup>

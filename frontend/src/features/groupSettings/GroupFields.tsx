@@ -1,10 +1,9 @@
-import { LIMITS } from '@tallygrove/core/limits';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CurrencyField } from '../../components/CurrencyField';
-import { FormTextField } from '../../ui/FormTextField';
 import { CoverField } from '../photos/CoverField';
+import { GroupNameField } from './GroupNameField';
 import { GroupTypeField } from './GroupTypeField';
 import type { GroupForm } from './useGroupForm';
 
@@ -28,7 +27,6 @@ export function GroupFields({
   form: GroupForm;
   coverUrl: string | null;
 }): ReactNode {
-  const { t } = useTranslation();
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   return (
     <>
@@ -37,17 +35,7 @@ export function GroupFields({
         value={form.coverChange}
         onChange={form.setCoverChange}
       />
-      <FormTextField
-        control={form.control}
-        name="name"
-        rules={{ validate: (name) => name.trim() !== '' || t('groupSettings.nameRequired') }}
-        label={t('groupSettings.name')}
-        placeholder={t('groupSettings.namePlaceholder')}
-        maxLength={LIMITS.nameLength}
-        autoCapitalize="sentences"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <GroupNameField control={form.control} name="name" />
       <GroupTypeField value={typeField.value} onChange={typeField.onChange} />
       <DefaultCurrencyField form={form} />
     </>

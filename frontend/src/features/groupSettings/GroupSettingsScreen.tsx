@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { hasCreatorRights, isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { SyncNotice } from '../../components/SyncNotice';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useAsyncAction } from '../../components/useAsyncAction';
@@ -11,7 +11,6 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
 import { useGroup } from '../../store/hooks';
-import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 import { saveCoverChange } from '../photos/saveCoverChange';
@@ -66,16 +65,7 @@ function GroupSettingsContent({ view }: { view: GroupView }): ReactNode {
   }
 
   return (
-    <Screen
-      footer={
-        canSave && (
-          <>
-            <ErrorNotice message={save.errorMessage} />
-            <Button isLarge label={t('shared.save')} onPress={save.run} isBusy={save.isRunning} />
-          </>
-        )
-      }
-    >
+    <Screen footer={canSave && <SubmitFooter label={t('shared.save')} action={save} />}>
       <SyncNotice />
       <SettingsFields view={view} form={form} />
       <MembersSection view={view} input={memberInput} />

@@ -11,9 +11,12 @@ import type { GroupView } from '../../store/appStore';
 import { useIsOffline } from '../../store/hooks';
 import { useColors } from '../../theme/ThemeContext';
 import { Badge } from '../../ui/Badge';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/Sheet';
 import { useSheetState } from '../../ui/useSheetState';
+import { formatWrappingEmail } from '../account/formatWrappingEmail';
 import { RenamePlaceholderForm } from './RenamePlaceholderForm';
 import type { MemberAction } from './useMemberActions';
 
@@ -44,7 +47,7 @@ export function MemberRow({
     if (person.userId) return undefined;
     if (isInvitationUnsent) return t('groupSettings.members.unsent');
     return person.email
-      ? t('groupSettings.members.invited', { email: person.email })
+      ? t('groupSettings.members.invited', { email: formatWrappingEmail(person.email) })
       : t('groupSettings.members.notJoined');
   }
 
@@ -66,16 +69,22 @@ export function MemberRow({
         disabled={selectAction.isRunning}
       />
       <Sheet title={person.name} isOpen={sheet.isOpen} onClose={sheet.close}>
-        {person.userId === null && <RenamePlaceholderForm person={person} onSaved={sheet.close} />}
-        <OfflineNotice />
-        {actions.map(({ run, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            disabled={isOffline}
-            onPress={() => selectAction.run(run)}
-          />
-        ))}
+        <Column gap="md">
+          {person.userId === null && (
+            <RenamePlaceholderForm person={person} onSaved={sheet.close} />
+          )}
+          <OfflineNotice />
+          <RowGroup>
+            {actions.map(({ run, ...rowProps }) => (
+              <ListRow
+                key={rowProps.title}
+                {...rowProps}
+                disabled={isOffline}
+                onPress={() => selectAction.run(run)}
+              />
+            ))}
+          </RowGroup>
+        </Column>
       </Sheet>
     </>
   );

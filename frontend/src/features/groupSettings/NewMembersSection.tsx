@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
+import { formatWrappingEmail } from '../account/formatWrappingEmail';
 import { AddMemberFields } from './AddMemberFields';
 import type { MemberInputState } from './useMemberInput';
 
@@ -42,7 +43,7 @@ export function NewMembersSection({ input, people, onChange }: NewMembersSection
           <ListRow
             key={person.id}
             title={person.name}
-            subtitle={person.email ?? undefined}
+            subtitle={person.email ? formatWrappingEmail(person.email) : undefined}
             leading={<PersonAvatar person={{ ...person, avatarUrl: getAvatarUrl(person) }} />}
             trailing={
               <IconButton

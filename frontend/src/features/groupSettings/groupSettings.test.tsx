@@ -104,6 +104,16 @@ describe('new group', () => {
     ]);
   });
 
+  it('suggests a friend whose name is typed without its accent', async () => {
+    const ana = await createUser();
+    await ana.createGroup({ placeholderNames: ['Chloé'] });
+    await renderApp(ana, '/new-group');
+
+    await fillField('Add by name or email', 'chloe');
+
+    expect(await screen.findByRole('button', { name: 'Add your friend Chloé' })).toBeOnTheScreen();
+  });
+
   it('sends the invitation of a group created offline after reconnecting', async () => {
     const ana = await createUser();
     const ben = await createUser({ name: 'Ben' });

@@ -1,5 +1,5 @@
-import { buildNewPlaceholder } from '@tallygrove/core/groups/buildNewPerson';
-import { deriveNameFromEmail } from '@tallygrove/core/groups/parseMemberInput';
+import { getFriendId } from '@tallygrove/core/groups/groupRoles';
+import { deriveNameFromEmail, type MemberInput } from '@tallygrove/core/groups/parseMemberInput';
 import { LIMITS } from '@tallygrove/core/limits';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,15 +8,15 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { useServices, useSession } from '../../session/SessionContext';
-import { useUser } from '../../store/hooks';
+import { useAppState } from '../../store/hooks';
+import { selectActiveGroups } from '../../store/selectors';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
+import { requestConfirmation } from '../../ui/confirmation';
 import { FormTextField } from '../../ui/FormTextField';
 import { IconCircle } from '../../ui/IconCircle';
 import { Row } from '../../ui/layout';
@@ -24,60 +24,67 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
-import { InviteeEmailField, normalizeEmail } from './InviteeEmailField';
+import { type ExistingFriend, findExistingFriend } from './findExistingFriend';
+import { InviteeEmailField } from './InviteeEmailField';
+import { normalizeEmail } from './normalizeEmail';
+import { useCreateFriendship } from './useCreateFriendship';
 
 const METHODS = ['email', 'code', 'nameOnly'] as const;
+type Method = (typeof METHODS)[number];
+
 const METHOD_ICONS = { email: Mail, code: QrCode, nameOnly: UserRound };
+
+interface FriendValues {
+  name: string;
+  email: string;
+}
+
+function toMemberInput(values: FriendValues, method: Method): MemberInput {
+  const name = values.name.trim();
+  if (method !== 'email') return { name, email: null };
+  const email = normalizeEmail(values.email);
+  return { name: name || deriveNameFromEmail(email), email };
+}
 
 export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>): ReactNode {
   const { t } = useTranslation();
-  const { engine } = useSession();
-  const { generateId } = useServices();
-  const { defaultCurrency } = useUser();
-  const [method, setMethod] = useState<(typeof METHODS)[number]>('email');
-  const { control, handleSubmit, setFocus, clearErrors, formState } = useForm({
+  const views = useAppState(selectActiveGroups);
+  const createFriendship = useCreateFriendship();
+  const [method, setMethod] = useState<Method>('email');
+  const { control, handleSubmit, setFocus, clearErrors, formState } = useForm<FriendValues>({
     defaultValues: { name: '', email: '' },
   });
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
   const usesEmail = method === 'email';
 
-  const submitForm = handleSubmit(async (values) => {
-    const email = normalizeEmail(values.email);
-    const name = values.name.trim() || deriveNameFromEmail(email);
-    const groupId = generateId();
-    const creatorId = generateId();
-    const friend = buildNewPlaceholder(generateId(), { name, email: usesEmail ? email : null });
-    await engine.enqueueMutation({
-      type: 'createGroup',
-      group: {
-        id: groupId,
-        creatorId,
-        name,
-        type: 'other',
-        defaultCurrency,
-        isPrivatePair: true,
-        people: [friend],
-      },
+  async function offerExistingFriend({ person, matchedField }: ExistingFriend): Promise<void> {
+    const { name } = person;
+    const opensFriend = await requestConfirmation({
+      title: t('invitations.addFriend.existing.title', { name }),
+      message: t(`invitations.addFriend.existing.${matchedField}Message`),
+      confirmLabel: t('invitations.addFriend.existing.open', { name }),
+      cancelLabel: t('shared.discard.keep'),
     });
+    if (!opensFriend) return;
+    allowRemoval();
+    navigation.replace('FriendDetail', { friendId: getFriendId(person) });
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    const friend = toMemberInput(values, method);
+    const existingFriend = findExistingFriend(views, friend);
+    if (existingFriend) return offerExistingFriend(existingFriend);
+
+    const { groupId, friendId } = await createFriendship(friend);
     allowRemoval();
     if (method === 'code') navigation.replace('Invite', { groupId });
-    else navigation.replace('FriendDetail', { friendId: friend.contactId });
+    else navigation.replace('FriendDetail', { friendId });
   });
   const submit = useAsyncAction(() => submitForm(), 'inline');
 
   return (
     <Screen
-      footer={
-        <>
-          <ErrorNotice message={submit.errorMessage} />
-          <Button
-            isLarge
-            label={t(`invitations.addFriend.${method}.submit`)}
-            onPress={submit.run}
-            isBusy={submit.isRunning}
-          />
-        </>
-      }
+      footer={<SubmitFooter label={t(`invitations.addFriend.${method}.submit`)} action={submit} />}
     >
       <Segments
         label={t('invitations.addFriend.method')}

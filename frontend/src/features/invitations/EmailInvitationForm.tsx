@@ -9,7 +9,8 @@ import { useSession } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
-import { InviteeEmailField, normalizeEmail } from './InviteeEmailField';
+import { InviteeEmailField } from './InviteeEmailField';
+import { normalizeEmail } from './normalizeEmail';
 
 export function EmailInvitationForm({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
+import QrCode from 'react-qr-code';
 import { copyWithToast } from '../../components/textSharing';
 import { LIGHT_COLORS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -56,7 +56,12 @@ export function InviteCodeCard({ title, message, inviteCode }: InviteCodeCardPro
         style={styles.qrFrame}
       >
         {inviteCode ? (
-          <QrCode value={inviteCode.url} size={QR_CODE_SIZE} color={LIGHT_COLORS.text} />
+          <QrCode
+            value={inviteCode.url}
+            size={QR_CODE_SIZE}
+            fgColor={LIGHT_COLORS.text}
+            level="M"
+          />
         ) : (
           <ActivityIndicator aria-hidden color={LIGHT_COLORS.primary} />
         )}

@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { formatWrappingEmail } from '../account/formatWrappingEmail';
 import { EmailInvitationForm } from './EmailInvitationForm';
 import { InviteCodeSection } from './InviteCodeSection';
 
@@ -24,7 +25,7 @@ function GroupInvite({ view, navigation }: InviteProps): ReactNode {
   const { t } = useTranslation();
   const placeholders = view.people.filter(isActivePlaceholder);
   return (
-    <Screen gap="md">
+    <Screen>
       <InviteCodeSection view={view} />
       {placeholders.length > 0 && (
         <Section title={t('invitations.invite.notJoinedTitle')}>
@@ -33,7 +34,11 @@ function GroupInvite({ view, navigation }: InviteProps): ReactNode {
               <ListRow
                 key={person.id}
                 title={person.name}
-                subtitle={person.email ?? t('invitations.invite.personalHint')}
+                subtitle={
+                  person.email
+                    ? formatWrappingEmail(person.email)
+                    : t('invitations.invite.personalHint')
+                }
                 leading={<PersonAvatar person={person} />}
                 onPress={() =>
                   navigation.push('Invite', { groupId: person.groupId, personId: person.id })
@@ -68,7 +73,7 @@ function PersonInvite({
     );
   }
   return (
-    <Screen gap="md">
+    <Screen>
       <InviteCodeSection view={view} person={person} />
       <EmailInvitationForm key={person.id} person={person} />
     </Screen>

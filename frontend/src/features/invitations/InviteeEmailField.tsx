@@ -4,6 +4,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../store/hooks';
 import { FormTextField } from '../../ui/FormTextField';
+import { normalizeEmail } from './normalizeEmail';
 
 interface InviteeEmailFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -11,10 +12,6 @@ interface InviteeEmailFieldProps<Values extends FieldValues> {
   label: string;
   error?: string;
   onSubmitEditing: () => void;
-}
-
-export function normalizeEmail(text: string): string {
-  return text.trim().toLowerCase();
 }
 
 export function InviteeEmailField<Values extends FieldValues>(

@@ -1,24 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { JoinPreview } from '@tallygrove/core/api/invitationSchemas';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/errors';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { requestAndSync } from '../../session/requestAndSync';
 import { useSession } from '../../session/SessionContext';
-import { AppText } from '../../ui/AppText';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
-import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
-import { GroupCover } from '../photos/GroupCover';
+import { JoinSummary } from './JoinSummary';
 import { PlaceholderChoices } from './PlaceholderChoices';
 
 interface JoinConfirmationProps {
@@ -26,41 +19,6 @@ interface JoinConfirmationProps {
   preview: JoinPreview;
   onStalePreview: () => Promise<unknown>;
   onChangeCode: () => void;
-}
-
-function PreviewSummary({ preview }: { preview: JoinPreview }): ReactNode {
-  const { t } = useTranslation();
-  const { title, type, isPrivatePair, memberCount, isMember, assignedPerson } = preview;
-  return (
-    <>
-      <Card variant="hero" gap="xs">
-        <GroupCover group={{ type, coverUrl: null }} />
-        <AppText variant="label" color="onHeroSecondary">
-          {t('invitations.join.invited')}
-        </AppText>
-        <AppText role="heading" variant="heading" color="onHero">
-          {title}
-        </AppText>
-        <AppText color="onHeroSecondary">
-          {isPrivatePair
-            ? t('invitations.join.friendCaption')
-            : t('invitations.join.memberCount', { count: memberCount })}
-        </AppText>
-      </Card>
-      {isMember && (
-        <Notice tone="positive" icon={CircleCheck} message={t('invitations.join.alreadyMember')} />
-      )}
-      {!isMember && assignedPerson && (
-        <RowGroup>
-          <ListRow
-            title={t('invitations.join.assigned', { name: assignedPerson.name })}
-            subtitle={t('invitations.join.assignedHint')}
-            leading={<Avatar colorId={assignedPerson.contactId} name={assignedPerson.name} />}
-          />
-        </RowGroup>
-      )}
-    </>
-  );
 }
 
 /** The second step of joining: the group that a code opens, and the person that the user becomes. */
@@ -104,31 +62,24 @@ export function JoinConfirmation({
     openGroup();
   }, 'inline');
 
-  const joinButton = (
-    <Button
-      isLarge
-      label={isPrivatePair ? t('invitations.join.acceptFriend') : t('invitations.join.joinGroup')}
-      disabled={needsChoice && personId === undefined}
-      onPress={join.run}
-      isBusy={join.isRunning}
-    />
-  );
-
   return (
     <Screen
       footer={
-        <>
-          <ErrorNotice message={join.errorMessage} />
-          {isMember ? (
-            <Button isLarge label={t('invitations.join.open')} onPress={openGroup} />
-          ) : (
-            joinButton
-          )}
-        </>
+        isMember ? (
+          <Button isLarge label={t('invitations.join.open')} onPress={openGroup} />
+        ) : (
+          <SubmitFooter
+            label={t(
+              isPrivatePair ? 'invitations.join.acceptFriend' : 'invitations.join.joinGroup',
+            )}
+            action={join}
+            disabled={needsChoice && personId === undefined}
+          />
+        )
       }
     >
       <OfflineNotice />
-      <PreviewSummary preview={preview} />
+      <JoinSummary preview={preview} />
       {needsChoice && (
         <PlaceholderChoices placeholders={placeholders} value={personId} onChange={setPersonId} />
       )}

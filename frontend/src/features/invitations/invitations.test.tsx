@@ -6,7 +6,7 @@ import {
 } from '@tallygrove/dev/testing/memberRequests';
 import { readSignInCode } from '@tallygrove/dev/testing/testControl';
 import { generateTestEmail } from '@tallygrove/dev/testing/testUser';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { control, createUser } from '../../../testing/backend';
 import { fillField, press, renderApp } from '../../../testing/renderApp';
@@ -134,6 +134,36 @@ describe('add friend', () => {
     await press('Add and invite');
 
     expect(await screen.findByText(/That’s your own address/)).toBeOnTheScreen();
+  });
+
+  it('opens the existing friend in place of adding their name again', async () => {
+    const { ana } = await createFlat();
+    await renderApp(ana, '/friends');
+    await screen.findByText('Benny');
+    await press('Add friend');
+
+    await press('Name only', 'radio');
+    await fillField('Their name', ' benny ');
+    fireEvent(screen.getByLabelText('Their name'), 'submitEditing');
+    await press('Go to Benny');
+
+    expect(await screen.findByText('Dinner')).toBeOnTheScreen();
+  });
+
+  it('refuses an address that is already invited under another name', async () => {
+    const ana = await createUser();
+    const email = generateTestEmail();
+    const { groupId, personIds } = await ana.createGroup({ placeholderNames: ['Benny'] });
+    await ana.http.post(`/groups/${groupId}/people/${personIds[1]}/invitation`, { email });
+    await renderApp(ana, '/friends');
+    await screen.findByText('Benny');
+    await press('Add friend');
+
+    await fillField('Their name', 'Benjamin');
+    await fillField('Their email', email.toUpperCase());
+    await press('Add and invite');
+
+    expect(await screen.findByText('Benny is already your friend')).toBeOnTheScreen();
   });
 
   it('shows when the friend has used their code', async () => {

@@ -1,0 +1,3 @@
+export function normalizeEmail(text: string): string {
+  return text.trim().toLowerCase();
+}
