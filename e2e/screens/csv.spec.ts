@@ -39,12 +39,12 @@ test('the import screen is accessible', async ({ openApp, server }) => {
   await page.getByRole('radio', { name: 'Ana Ribeiro' }).click();
   await checkScreen(page, 'csv-import-preview');
 
-  // The intercepted request is never answered, so the progress stays on screen.
-  await page.route('/imports', () => {});
+  // The sync after the import is never answered, so the last stage stays on screen.
+  await page.route('/sync*', () => {});
   await page
     .getByRole('button', { name: t('csv.import.chooseAnotherFile') })
     .scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: t('csv.import.submit', { count: 2 }) }).click();
-  await page.getByRole('progressbar').waitFor();
+  await page.getByRole('progressbar', { name: t('csv.import.stages.syncing') }).waitFor();
   await checkScreen(page, 'csv-import-progress');
 });

@@ -1,6 +1,4 @@
 import { summarizeCsvImport } from '@tallygrove/core/csv/summarizeCsvImport';
-import { GROUP_TYPES } from '@tallygrove/core/groups/groupTypes';
-import { LIMITS } from '@tallygrove/core/limits';
 import { type ReactNode, useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +6,11 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/ChoiceRow';
-import { Field } from '../../ui/Field';
-import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Segments } from '../../ui/Segments';
+import { GroupNameField } from '../groupSettings/GroupNameField';
+import { GroupTypeField } from '../groupSettings/GroupTypeField';
 import { ImporterField } from './ImporterField';
 import { ImportProgressBar } from './ImportProgressBar';
 import { ImportSummaryCard } from './ImportSummaryCard';
@@ -84,31 +81,11 @@ export function ImportPreview({ file, onChooseFile }: ImportPreviewProps): React
           />
         )}
       />
-      <FormTextField
-        control={control}
-        name="name"
-        rules={{ validate: (name) => name.trim() !== '' || t('csv.import.groupNameRequired') }}
-        label={t('csv.import.groupName')}
-        maxLength={LIMITS.nameLength}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <GroupNameField control={control} name="name" />
       <Controller
         control={control}
         name="type"
-        render={({ field }) => (
-          <Field label={t('csv.import.groupType')}>
-            <Segments
-              label={t('csv.import.groupType')}
-              options={GROUP_TYPES.map((value) => ({
-                value,
-                label: t(`shared.groupTypes.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
+        render={({ field }) => <GroupTypeField value={field.value} onChange={field.onChange} />}
       />
       {summary.inferredPayerRowCount > 0 && (
         <Notice

@@ -8,12 +8,12 @@ import { yieldToEventLoop } from '../../platform/yieldToEventLoop';
 import { useServices, useSession } from '../../session/SessionContext';
 
 const IMPORT_TIMEOUT_MS = 5 * 60_000;
-/** Each of the three stages fills the same part of the progress bar. */
-const STAGE_FRACTION = 1 / 3;
+
+export const IMPORT_STAGES = ['uploading', 'saving', 'syncing'] as const;
 
 export interface ImportProgress {
-  stage: 'uploading' | 'saving' | 'syncing';
-  fraction: number;
+  stage: (typeof IMPORT_STAGES)[number];
+  uploadedFraction: number;
 }
 
 interface ImportRequest {
@@ -35,14 +35,12 @@ export function useImportRequest(): ImportRequest {
     const stage = uploadedFraction < 1 ? 'uploading' : 'saving';
     // axios throttles progress events, so one can arrive after the request has ended.
     setProgress((current) =>
-      current?.stage === 'uploading'
-        ? { stage, fraction: uploadedFraction * STAGE_FRACTION }
-        : current,
+      current?.stage === 'uploading' ? { stage, uploadedFraction } : current,
     );
   }
 
   const sendImport: ImportRequest['sendImport'] = async (header, rows) => {
-    setProgress({ stage: 'uploading', fraction: 0 });
+    setProgress({ stage: 'uploading', uploadedFraction: 0 });
     await yieldToEventLoop();
     try {
       await api.request({
@@ -53,7 +51,7 @@ export function useImportRequest(): ImportRequest {
         timeout: IMPORT_TIMEOUT_MS,
         onUploadProgress: (event) => reportUpload(event.progress ?? 0),
       });
-      setProgress({ stage: 'syncing', fraction: 2 * STAGE_FRACTION });
+      setProgress({ stage: 'syncing', uploadedFraction: 1 });
       await engine.sync();
       return groupId;
     } catch (error) {
