@@ -34,7 +34,7 @@ function EmptyFeed({ feed }: { feed: ActivityFeed }): ReactNode {
         title={t('activity.emptyTitle')}
         message={t('activity.emptyMessage')}
         action={{
-          label: t('activity.addExpense'),
+          label: t('groupDetail.addExpense'),
           onPress: () => navigation.navigate('ExpenseForm'),
         }}
       />

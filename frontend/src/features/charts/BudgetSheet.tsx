@@ -1,4 +1,3 @@
-import { CATEGORY_IDS } from '@tallygrove/core/expenses/expenseEnums';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { OptionSheet } from '../../ui/OptionSheet';
 import { SelectField } from '../../ui/SelectField';
 import { Sheet } from '../../ui/Sheet';
 import { useSheetState } from '../../ui/useSheetState';
+import { useCategoryOptions } from '../search/useCategoryOptions';
 import { type BudgetForm, type BudgetFormOptions, useBudgetForm } from './useBudgetForm';
 
 function BudgetKeyFields({
@@ -26,6 +26,7 @@ function BudgetKeyFields({
 }): ReactNode {
   const { t } = useTranslation();
   const categorySheet = useSheetState();
+  const categoryOptions = useCategoryOptions();
   const category = useController({
     control,
     name: 'categoryId',
@@ -45,11 +46,7 @@ function BudgetKeyFields({
         title={t('charts.budgets.category')}
         isOpen={categorySheet.isOpen}
         onClose={categorySheet.close}
-        options={CATEGORY_IDS.map((categoryId) => ({
-          value: categoryId,
-          label: t(`shared.categories.${categoryId}`),
-          leading: <CategoryTile categoryId={categoryId} size={32} />,
-        }))}
+        options={categoryOptions}
         value={category.field.value}
         onSelect={category.field.onChange}
       />

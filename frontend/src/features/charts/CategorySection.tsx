@@ -1,76 +1,19 @@
-import { type CategorySlice, listCategorySlices } from '@tallygrove/core/charts/listCategorySlices';
+import { listCategorySlices } from '@tallygrove/core/charts/listCategorySlices';
 import type { CategoryId } from '@tallygrove/core/expenses/expenseEnums';
 import type { CurrencyTotals } from '@tallygrove/core/totals/calculateTotals';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CategoryTile } from '../../components/CategoryTile';
-import { MoneyText } from '../../components/MoneyText';
-import { useFormatters } from '../../i18n/useFormatters';
-import { CATEGORY_COLORS, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { Column } from '../../ui/layout';
 import { Section } from '../../ui/Section';
-import { Touchable } from '../../ui/Touchable';
+import { CategoryRow } from '../totals/CategoryRow';
 import { CategoryDonut } from './CategoryDonut';
-
-interface LegendRowProps {
-  slice: CategorySlice;
-  currency: string;
-  onPress: () => void;
-}
 
 interface CategorySectionProps {
   totals: CurrencyTotals;
   /** `categoryId` is undefined for the total. */
   onOpenExpenses: (categoryId?: CategoryId) => void;
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACING.sm },
-  figures: { rowGap: 0 },
-});
-
-function LegendRow({ slice, currency, onPress }: LegendRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useFormatters();
-  const { categoryId, spentMinor, myShareMinor, fraction } = slice;
-  const name = t(`shared.categories.${categoryId}`);
-  const percentText = fraction > 0 ? formatPercent(fraction) : undefined;
-  const shareText = t('totals.categoryShare', { amount: formatMoney(myShareMinor, currency) });
-  const label = [name, formatMoney(spentMinor, currency), percentText, shareText]
-    .filter(Boolean)
-    .join(', ');
-
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
-      <CategoryTile categoryId={categoryId} />
-      <Column grows gap="xs">
-        <Row wraps justify="space-between" style={styles.figures}>
-          <AppText variant="strong">{name}</AppText>
-          <MoneyText amountMinor={spentMinor} currency={currency} />
-        </Row>
-        <View aria-hidden>
-          <ProgressBar label={name} fraction={fraction} fillColor={CATEGORY_COLORS[categoryId]} />
-        </View>
-        <Row justify="space-between">
-          <AppText variant="caption" color="secondaryText">
-            {shareText}
-          </AppText>
-          <Column>
-            <AppText variant="caption" color="secondaryText">
-              {percentText}
-            </AppText>
-          </Column>
-        </Row>
-      </Column>
-      <Icon icon={ChevronRight} color="secondaryText" />
-    </Touchable>
-  );
 }
 
 export function CategorySection({ totals, onOpenExpenses }: CategorySectionProps): ReactNode {
@@ -88,7 +31,7 @@ export function CategorySection({ totals, onOpenExpenses }: CategorySectionProps
         />
         <Column>
           {slices.map((slice) => (
-            <LegendRow
+            <CategoryRow
               key={slice.categoryId}
               slice={slice}
               currency={currency}

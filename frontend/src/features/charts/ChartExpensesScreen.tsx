@@ -8,16 +8,14 @@ import { StyleSheet } from 'react-native';
 import { useDateRangeLabel } from '../../components/DateRangeChip';
 import { ExpenseListScreen } from '../../components/ExpenseListScreen';
 import { FirstSyncState } from '../../components/FirstSyncState';
-import { MoneyText } from '../../components/MoneyText';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import type { GroupView } from '../../store/appStore';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
-import { StaleDataNotice } from './StaleDataNotice';
+import { StaleDataNotice } from '../totals/StaleDataNotice';
+import { TotalCard } from '../totals/TotalCard';
 import { useScopedGroups } from './useScopedGroups';
 import { useScopeTitle } from './useScopeTitle';
 
@@ -52,22 +50,12 @@ function SpendingList({ groupId, views, filter, onBack }: SpendingListProps): Re
       header={
         <Column gap="md" style={styles.header}>
           <StaleDataNotice />
-          <Card variant="hero">
-            <Column accessible role="group" gap="xs">
-              <AppText variant="label" color="onHeroSecondary">
-                {titleParts.filter(Boolean).join(' · ')}
-              </AppText>
-              <MoneyText
-                variant="title"
-                color="onHero"
-                amountMinor={totalMinor}
-                currency={currency}
-              />
-              <AppText variant="caption" color="onHeroSecondary">
-                {[scopeTitle, dateRangeLabel, countText].join(' · ')}
-              </AppText>
-            </Column>
-          </Card>
+          <TotalCard
+            label={titleParts.filter(Boolean).join(' · ')}
+            amountMinor={totalMinor}
+            currency={currency}
+            caption={[scopeTitle, dateRangeLabel, countText].join(' · ')}
+          />
         </Column>
       }
       emptyState={

@@ -8,9 +8,9 @@ import type { GroupView } from '../../store/appStore';
 import { useUser } from '../../store/hooks';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
+import { StaleDataNotice } from '../totals/StaleDataNotice';
 import { BudgetsPanel } from './BudgetsPanel';
 import { SpendingPanel } from './SpendingPanel';
-import { StaleDataNotice } from './StaleDataNotice';
 import { useScopedGroups } from './useScopedGroups';
 
 const TAB_NAMES = ['spending', 'budgets'] as const;

@@ -94,7 +94,7 @@ export function SpendingPanel({
           icon={ChartPie}
           title={t('totals.emptyTitle')}
           message={t('charts.emptyMessage')}
-          action={{ label: t('navigation.ExpenseForm'), onPress: openExpenseForm }}
+          action={{ label: t('groupDetail.addExpense'), onPress: openExpenseForm }}
         />
       </FirstSyncState>
     );

@@ -1,11 +1,13 @@
-import { CATEGORY_IDS, type CategoryId } from '@tallygrove/core/expenses/expenseEnums';
+import type { CategoryId } from '@tallygrove/core/expenses/expenseEnums';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CategoryTile } from '../../components/CategoryTile';
 import { Chip } from '../../ui/Chip';
+import { IconCircle } from '../../ui/IconCircle';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { useSheetState } from '../../ui/useSheetState';
+import { useCategoryOptions } from './useCategoryOptions';
 
 interface CategoryFilterChipProps {
   value: CategoryId | null;
@@ -17,11 +19,7 @@ export function CategoryFilterChip({ value, onChange }: CategoryFilterChipProps)
   const sheet = useSheetState();
   const title = t('search.category');
   const valueText = value ? t(`shared.categories.${value}`) : t('search.anyCategory');
-  const categoryOptions = CATEGORY_IDS.map((categoryId) => ({
-    value: categoryId,
-    label: t(`shared.categories.${categoryId}`),
-    leading: <CategoryTile categoryId={categoryId} size={32} />,
-  }));
+  const categoryOptions = useCategoryOptions();
 
   return (
     <>
@@ -36,7 +34,14 @@ export function CategoryFilterChip({ value, onChange }: CategoryFilterChipProps)
         title={title}
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        options={[{ value: null, label: t('search.anyCategory') }, ...categoryOptions]}
+        options={[
+          {
+            value: null,
+            label: t('search.anyCategory'),
+            leading: <IconCircle icon={LayoutGrid} size={32} />,
+          },
+          ...categoryOptions,
+        ]}
         value={value}
         onSelect={onChange}
       />

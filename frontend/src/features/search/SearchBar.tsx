@@ -4,13 +4,14 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { DateRangeChip } from '../../components/DateRangeChip';
 import { getGroupTitle } from '../../components/personNames';
 import type { GroupView } from '../../store/appStore';
 import { useUser } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
 import { usePageGutter } from '../../ui/usePageGutter';
 import { AmountFilterChip } from './AmountFilterChip';
@@ -59,7 +60,14 @@ export function SearchBar({
           )
         }
       />
-      <Row wraps style={{ rowGap: 0 }}>
+      {/* One line of chips leaves room for results above the keyboard of a small phone. */}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -paddingHorizontal }}
+        contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal }}
+      >
         <CategoryFilterChip
           value={filters.categoryId}
           onChange={(categoryId) => onChangeFilters({ ...filters, categoryId })}
@@ -73,7 +81,7 @@ export function SearchBar({
           defaultCurrency={view?.group.defaultCurrency ?? user.defaultCurrency}
           onChange={(amountRange) => onChangeFilters({ ...filters, amountRange })}
         />
-      </Row>
+      </ScrollView>
     </Column>
   );
 }

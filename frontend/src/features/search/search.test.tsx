@@ -85,3 +85,12 @@ it('shows every expense again after the filters are cleared', async () => {
 
   expect(await screen.findByText('2 matches')).toBeOnTheScreen();
 });
+
+it('says that results can be incomplete while offline', async () => {
+  const device = await renderApp(ana, '/search');
+  await screen.findByText('3 matches');
+
+  device.setOffline(true);
+
+  expect(await screen.findByText(/The newest expenses may be missing/)).toBeOnTheScreen();
+});

@@ -2,10 +2,8 @@ import { compareExpensesByDate } from '@tallygrove/core/expenses/compareExpenses
 import { createExpenseSearch } from '@tallygrove/core/search/createExpenseSearch';
 import type { SearchFilters } from '@tallygrove/core/search/searchFilters';
 import { useEffect, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { GroupView } from '../../store/appStore';
-import { useAppState } from '../../store/hooks';
-import { type GroupExpense, selectActiveGroups } from '../../store/selectors';
+import type { GroupExpense } from '../../store/selectors';
 
 const DEBOUNCE_MS = 200;
 
@@ -34,17 +32,11 @@ function listEntries(views: GroupView[]): GroupExpense[] {
     .sort((left, right) => compareExpensesByDate(right.expense, left.expense));
 }
 
-/** Searches one group, or every non-deleted group and friendship without `groupId`. */
 export function useSearchResults(
-  groupId: string | undefined,
+  views: GroupView[],
   query: string,
   filters: SearchFilters,
 ): SearchResults {
-  const views = useAppState(
-    useShallow((state) =>
-      selectActiveGroups(state).filter(({ group }) => !groupId || group.id === groupId),
-    ),
-  );
   const entries = useMemo(() => listEntries(views), [views]);
   const searchExpenses = useMemo(() => createExpenseSearch(entries), [entries]);
   const debouncedQuery = useDebouncedText(query);

@@ -1,40 +1,36 @@
 import { UNBOUNDED_DATE_RANGE } from '@tallygrove/core/dates/calendarDate';
 import { isSpending } from '@tallygrove/core/expenses/expenseStatus';
-import { calculateTotals } from '@tallygrove/core/totals/calculateTotals';
 import Sigma from 'lucide-react-native/icons/sigma';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
 import { EmptyRangeState } from '../../components/EmptyRangeState';
 import { getGroupTitle } from '../../components/personNames';
 import { TotalsFilterChips } from '../../components/TotalsFilterChips';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useFilteredTotals } from '../../components/useFilteredTotals';
+import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import type { ScreenProps } from '../../navigation/routes';
 import type { GroupView } from '../../store/appStore';
 import { useGroup } from '../../store/hooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { DeletedGroupScreen } from '../groupDetail/DeletedGroupScreen';
+import { StaleDataNotice } from './StaleDataNotice';
 import { TotalsSummary } from './TotalsSummary';
 
 function GroupTotals({ view }: { view: GroupView }): ReactNode {
-  const [dateRange, setDateRange] = useState(UNBOUNDED_DATE_RANGE);
-  const [selectedCurrency, setSelectedCurrency] = useState<string>();
-  const allTotals = useMemo(() => calculateTotals([view], dateRange), [view, dateRange]);
-  const totals = allTotals.find(({ currency }) => currency === selectedCurrency) ?? allTotals[0];
+  const refreshControl = useSyncRefreshControl();
+  const views = useMemo(() => [view], [view]);
+  const { totals, filters } = useFilteredTotals(views);
 
   return (
-    <Screen gap="md">
-      <TotalsFilterChips
-        dateRange={dateRange}
-        onChangeDateRange={setDateRange}
-        currencies={allTotals.map(({ currency }) => currency)}
-        currency={totals?.currency}
-        onChangeCurrency={setSelectedCurrency}
-      />
+    <Screen gap="md" refreshControl={refreshControl}>
+      <StaleDataNotice />
+      <TotalsFilterChips {...filters} />
       {totals ? (
         <TotalsSummary groupTitle={getGroupTitle(view)} totals={totals} />
       ) : (
-        <EmptyRangeState onShowAllTime={() => setDateRange(UNBOUNDED_DATE_RANGE)} />
+        <EmptyRangeState onShowAllTime={() => filters.onChangeDateRange(UNBOUNDED_DATE_RANGE)} />
       )}
     </Screen>
   );
