@@ -4,17 +4,18 @@ import { splitByItems } from '@tallygrove/core/receipts/splitByItems';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { MoneyText } from '../../components/MoneyText';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { useSession } from '../../session/SessionContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ChoiceRow, useChoiceRowStyles } from '../../ui/ChoiceRow';
 import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
+import { SheetScrollView } from '../../ui/SheetScrollView';
 import { Touchable } from '../../ui/Touchable';
-import { formatAssigneeNames, getItemTitle } from './itemText';
+import { formatAssigneeNames, getAssigneeName, getItemTitle } from './itemText';
 import type { ItemizedReceipt } from './ReceiptItemList';
 
 const styles = StyleSheet.create({
@@ -43,6 +44,7 @@ export function AssignItemsSheet({
   onApply,
 }: AssignItemsSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { userId } = useSession();
   const choiceStyles = useChoiceRowStyles();
   const [selectedPersonId, setSelectedPersonId] = useState<string>();
   const selectedPerson = people.find(({ id }) => id === selectedPersonId) ?? people[0];
@@ -52,9 +54,8 @@ export function AssignItemsSheet({
   const shares = splitByItems(items, totalMinor ?? 0, personIds);
   const owedByPersonId = new Map(shares.map(({ personId, value }) => [personId, value]));
 
-  // Gesture Handler's ScrollView scrolls inside the sheet's pan gesture on Android.
   const personPicker = (
-    <ScrollView horizontal style={styles.picker} contentContainerStyle={styles.pickerContent}>
+    <SheetScrollView horizontal style={styles.picker} contentContainerStyle={styles.pickerContent}>
       <Row role="radiogroup" aria-label={t('receipts.assign.people')}>
         {people.map((person) => (
           <Touchable
@@ -67,14 +68,14 @@ export function AssignItemsSheet({
             <PersonAvatar person={person} size={32} />
             <Column>
               <AppText variant="chip" numberOfLines={1} style={styles.name}>
-                {person.name}
+                {getAssigneeName(person, userId)}
               </AppText>
               <MoneyText amountMinor={owedByPersonId.get(person.id) ?? 0} currency={currency} />
             </Column>
           </Touchable>
         ))}
       </Row>
-    </ScrollView>
+    </SheetScrollView>
   );
 
   return (
@@ -99,7 +100,7 @@ export function AssignItemsSheet({
           key={itemIndex}
           role="checkbox"
           title={getItemTitle(item, itemIndex)}
-          subtitle={formatAssigneeNames(item, people) || t('receipts.assign.everyone')}
+          subtitle={formatAssigneeNames(item, people, userId) || t('receipts.assign.everyone')}
           trailing={<MoneyText amountMinor={item.amountMinor} currency={currency} />}
           isSelected={item.personIds.includes(selectedPerson.id)}
           onPress={() => onChangeItem(itemIndex, toggleAssignee(item, selectedPerson.id))}

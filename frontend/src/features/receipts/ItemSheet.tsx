@@ -93,7 +93,7 @@ export function ItemSheet({
           name="name"
           label={t('receipts.items.name')}
           maxLength={LIMITS.receiptItemNameLength}
-          enterKeyHint="next"
+          returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={focusPrice}
         />
@@ -103,7 +103,7 @@ export function ItemSheet({
           rules={{ validate: (price) => validatePositiveAmount(price, currency) }}
           label={t('receipts.items.price')}
           inputMode="decimal"
-          enterKeyHint="done"
+          returnKeyType="done"
           selectTextOnFocus
           onSubmitEditing={() => saveItem()}
         />

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MoneyText } from '../../components/MoneyText';
+import { useSession } from '../../session/SessionContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -45,6 +46,7 @@ export function ReceiptItemList({
   onPressTotal,
 }: ReceiptItemListProps): ReactNode {
   const { t } = useTranslation();
+  const { userId } = useSession();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
   const differenceMinor =
@@ -56,7 +58,7 @@ export function ReceiptItemList({
         <ListRow
           key={itemIndex}
           title={getItemTitle(item, itemIndex)}
-          subtitle={formatAssigneeNames(item, people)}
+          subtitle={formatAssigneeNames(item, people, userId)}
           trailing={<MoneyText amountMinor={item.amountMinor} currency={currency} />}
           onPress={onPressItem && (() => onPressItem(itemIndex))}
         />

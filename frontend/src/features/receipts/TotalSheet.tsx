@@ -51,7 +51,7 @@ export function TotalSheet({
         label={t('receipts.items.receiptTotal')}
         hint={t('receipts.items.totalHint')}
         inputMode="decimal"
-        enterKeyHint="done"
+        returnKeyType="done"
         selectTextOnFocus
         onSubmitEditing={() => saveTotal()}
       />

@@ -1,19 +1,18 @@
 import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useImageSource } from '../../components/useImageSource';
 import { createThemedStyles, useColors } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
-import { useZoom } from './useZoom';
 import type { Size } from './zoomTransform';
+import { ZoomViewport } from './ZoomViewport';
+import type { ZoomViewportRef } from './zoomViewportProps';
 
 const BUTTON_ZOOM_FACTOR = 2;
 
@@ -46,44 +45,34 @@ export function ZoomableReceipt({ receiptUrl, onError }: ZoomableReceiptProps): 
   const source = useImageSource(receiptUrl);
   const [viewport, setViewport] = useState<Size>({ width: 1, height: 1 });
   const [imageSize, setImageSize] = useState<Size>();
-  const { gesture, imageStyle, multiplyScale } = useZoom({
-    viewport,
-    image: imageSize ?? viewport,
-  });
+  const zoomRef = useRef<ZoomViewportRef>(null);
 
   return (
     <Column grows>
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setViewport({ width: layout.width, height: layout.height })
-          }
-          style={styles.viewport}
-        >
-          {!imageSize && (
-            <ActivityIndicator
-              aria-label={t('shared.loading')}
-              size="large"
-              color={colors.primary}
-            />
-          )}
-          <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
-            <Image
-              accessible
-              source={source}
-              accessibilityLabel={t('receipts.photo')}
-              contentFit="contain"
-              // Decoding at the view's size would blur the zoomed text.
-              allowDownscaling={false}
-              draggable={false}
-              onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
-              onError={onError}
-              style={styles.image}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setViewport({ width: layout.width, height: layout.height })
+        }
+        style={styles.viewport}
+      >
+        {!imageSize && (
+          <ActivityIndicator aria-label={t('shared.loading')} size="large" color={colors.primary} />
+        )}
+        <ZoomViewport ref={zoomRef} layout={{ viewport, image: imageSize ?? viewport }}>
+          <Image
+            accessible
+            source={source}
+            accessibilityLabel={t('receipts.photo')}
+            contentFit="contain"
+            // Decoding at the view's size would blur the zoomed text.
+            allowDownscaling={false}
+            draggable={false}
+            onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
+            onError={onError}
+            style={styles.image}
+          />
+        </ZoomViewport>
+      </View>
       <Row
         gap="md"
         justify="center"
@@ -93,13 +82,13 @@ export function ZoomableReceipt({ receiptUrl, onError }: ZoomableReceiptProps): 
           icon={ZoomOut}
           label={t('receipts.zoomOut')}
           isFilled
-          onPress={() => multiplyScale(1 / BUTTON_ZOOM_FACTOR)}
+          onPress={() => zoomRef.current?.multiplyScale(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           icon={ZoomIn}
           label={t('receipts.zoomIn')}
           isFilled
-          onPress={() => multiplyScale(BUTTON_ZOOM_FACTOR)}
+          onPress={() => zoomRef.current?.multiplyScale(BUTTON_ZOOM_FACTOR)}
         />
       </Row>
     </Column>

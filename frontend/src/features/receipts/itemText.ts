@@ -6,10 +6,18 @@ export function getItemTitle({ name }: ReceiptItem, itemIndex: number): string {
   return name || i18n.t('receipts.items.unnamed', { number: itemIndex + 1 });
 }
 
+export function getAssigneeName(person: Person, userId: string): string {
+  return person.userId === userId ? i18n.t('shared.you') : person.name;
+}
+
 /** Empty for an unassigned item. */
-export function formatAssigneeNames({ personIds }: ReceiptItem, people: readonly Person[]): string {
+export function formatAssigneeNames(
+  { personIds }: ReceiptItem,
+  people: readonly Person[],
+  userId: string,
+): string {
   return people
     .filter(({ id }) => personIds.includes(id))
-    .map(({ name }) => name)
+    .map((person) => getAssigneeName(person, userId))
     .join(', ');
 }

@@ -2,15 +2,13 @@ import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import {
+  CENTER,
   clampTransform,
   MIN_SCALE,
-  type Point,
   scaleTransform,
+  toggleZoom,
   type ZoomLayout,
 } from './zoomTransform';
-
-const DOUBLE_TAP_SCALE = 3;
-const CENTER: Point = { x: 0, y: 0 };
 
 interface Zoom {
   /** Pinch, pan and double tap. Attach it to the viewport, which does not move. */
@@ -39,10 +37,8 @@ export function useZoom(layout: ZoomLayout): Zoom {
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
-      const current = transform.get();
-      const factor = current.scale > MIN_SCALE ? 0 : DOUBLE_TAP_SCALE;
       const focalPoint = { x: x - centerX, y: y - centerY };
-      transform.set(withTiming({ ...scaleTransform(current, factor, focalPoint, layout) }));
+      transform.set(withTiming({ ...toggleZoom(transform.get(), focalPoint, layout) }));
     });
 
   const imageStyle = useAnimatedStyle<ViewStyle>(() => {

@@ -1,5 +1,7 @@
 export const MIN_SCALE = 1;
 const MAX_SCALE = 8;
+const DOUBLE_TAP_SCALE = 3;
+export const CENTER: Point = { x: 0, y: 0 };
 
 export interface Size {
   width: number;
@@ -57,4 +59,15 @@ export function scaleTransform(
   const x = focalPoint.x + (transform.x - focalPoint.x) * appliedFactor;
   const y = focalPoint.y + (transform.y - focalPoint.y) * appliedFactor;
   return clampTransform({ scale, x, y }, layout);
+}
+
+/** Zooms in on `focalPoint`, or returns a zoomed image to its fitted size. */
+export function toggleZoom(
+  transform: ZoomTransform,
+  focalPoint: Point,
+  layout: ZoomLayout,
+): ZoomTransform {
+  'worklet';
+  const factor = transform.scale > MIN_SCALE ? 0 : DOUBLE_TAP_SCALE;
+  return scaleTransform(transform, factor, focalPoint, layout);
 }
