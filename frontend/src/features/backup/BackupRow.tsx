@@ -38,7 +38,7 @@ export function BackupRow(): ReactNode {
     });
   });
 
-  const idleSubtitle = t(isOffline ? 'backup.offline' : 'backup.subtitle');
+  const idleSubtitle = t(isOffline ? 'backup.offline' : 'pro.benefits.backup.text');
   const proBadge = isPro ? null : <Badge label={t('shared.pro')} />;
   return (
     <ListRow

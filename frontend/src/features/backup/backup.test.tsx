@@ -34,11 +34,16 @@ it('says that a backup needs a connection while offline', async () => {
   expect(await screen.findByText('You’re offline. A backup needs a connection.')).toBeOnTheScreen();
 });
 
-it('shows an error when the download fails', async () => {
-  jest.mocked(File.downloadFileAsync).mockRejectedValueOnce(new Error('connection reset'));
+it.each([
+  ['connection reset', /Can’t reach Tallygrove/],
+  ['response has status 402', /This needs Tallygrove Pro/],
+  ['response has status: 503', /That isn’t available right now/],
+  ['write failed: ENOSPC', /out of storage/],
+])('names the cause when the download fails with "%s"', async (message, expectedText) => {
+  jest.mocked(File.downloadFileAsync).mockRejectedValueOnce(new Error(message));
   await renderApp(await createUser({ isPro: true }), '/account');
 
   await press(/Download a backup/);
 
-  expect(await screen.findByText(/Can’t reach Tallygrove/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import type { BalanceChange } from '@tallygrove/core/conversion/listBalanceChang
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CollapsibleRowGroup } from '../../components/CollapsibleRowGroup';
 import { getBalanceColor } from '../../components/MoneyText';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
@@ -10,7 +11,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
 import { AppText } from '../../ui/AppText';
 import { Section } from '../../ui/Section';
-import { CollapsibleRowGroup } from '../expenseDetail/CollapsibleRowGroup';
 import { PreviewRow } from './PreviewRow';
 
 const COLLAPSED_ROW_COUNT = 6;

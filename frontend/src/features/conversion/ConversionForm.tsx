@@ -7,12 +7,11 @@ import { sumBy } from '@tallygrove/core/money/sumBy';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useIsOffline, useUser } from '../../store/hooks';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
@@ -99,12 +98,9 @@ export function ConversionForm({
     <>
       <OfflineNotice message={t('conversion.offline')} />
       {disabledReason && !isOffline ? <Notice message={disabledReason} /> : null}
-      <ErrorNotice message={submit.errorMessage} />
-      <Button
-        isLarge
+      <SubmitFooter
         label={t('conversion.convert', { currency: toCurrency })}
-        onPress={submit.run}
-        isBusy={submit.isRunning}
+        action={submit}
         disabled={preview.status !== 'ready' || isStale || isOffline || Boolean(disabledReason)}
       />
     </>

@@ -3,13 +3,13 @@ import { sumBy } from '@tallygrove/core/money/sumBy';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatConversionRate } from '../../components/formatConversionRate';
 import { MoneyText } from '../../components/MoneyText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
-import { formatConversionRate } from '../expenseDetail/formatConversionRate';
 import type { RateInput } from './rateInput';
 import type { Preview } from './useConversionPreview';
 

@@ -6,6 +6,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getExpenseTitle } from '../../components/expenseText';
+import { formatConversionRate } from '../../components/formatConversionRate';
 import { MoneyText } from '../../components/MoneyText';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
@@ -16,7 +17,6 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
-import { formatConversionRate } from '../expenseDetail/formatConversionRate';
 import { PreviewRow } from './PreviewRow';
 
 /** The list is inside a form, where it cannot be virtualized, and can have thousands of rows. */

@@ -52,18 +52,25 @@ describe('the paywall', () => {
     expect(await screen.findByText('Save 33%')).toBeOnTheScreen();
   });
 
-  it('asks the store for the selected plan, and stays open when the user cancels', async () => {
+  it('asks the store for the selected plan', async () => {
     const ana = await createUser();
-    const purchase = jest.fn().mockResolvedValue(null);
+    const purchase = jest.fn().mockResolvedValue(createReceipt(ana));
     await launchWithStore(ana, '/pro', { purchase });
 
     await press(/^Monthly/, 'radio');
     await press('Subscribe');
+    await screen.findByText('Welcome to Tallygrove Pro');
 
-    expect(
-      await screen.findByRole('button', { name: 'Subscribe', disabled: false }),
-    ).toBeOnTheScreen();
     expect(purchase.mock.calls).toEqual([['monthly', ana.user.id]]);
+  });
+
+  it('stays open without an error when the user cancels the purchase', async () => {
+    await launchWithStore(await createUser(), '/pro', { purchase: async () => null });
+
+    await press('Subscribe');
+    await screen.findByRole('button', { name: 'Subscribe', disabled: false });
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('does not buy again when the server has not accepted the first receipt', async () => {
