@@ -13,6 +13,8 @@ export interface HeadlessDevice {
   engine: SyncEngine;
   storedValues: Map<string, string>;
   transport: AxiosAdapter;
+  /** Runs before each single key is read. It throws to make that read fail. */
+  beforeStorageRead: (key: string) => void;
   /** Runs before each single key is written or removed. It throws to make that write fail. */
   beforeStorageWrite: (operation: 'write' | 'remove') => void;
   /** Discards everything in memory and opens the stored data as `testUser`. */
@@ -27,12 +29,18 @@ export async function openHeadlessDevice(
     testUser,
     storedValues,
     transport: sendRequest,
+    beforeStorageRead() {},
     beforeStorageWrite() {},
     restart,
   } as HeadlessDevice;
 
+  const memoryStore = createMemoryKeyValueStore(storedValues);
   const keyValueStore = {
-    ...createMemoryKeyValueStore(storedValues),
+    ...memoryStore,
+    async readMany(keys) {
+      for (const key of keys) device.beforeStorageRead(key);
+      return memoryStore.readMany(keys);
+    },
     async writeMany(entries) {
       for (const [key, value] of entries) {
         device.beforeStorageWrite('write');

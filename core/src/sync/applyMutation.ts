@@ -3,6 +3,7 @@ import type { CreateGroupRequest, Group } from '../api/groupSchemas.ts';
 import type { GroupData } from '../api/syncSchemas.ts';
 import { toCalendarDate } from '../dates/calendarDate.ts';
 import { buildExpense } from '../expenses/buildExpense.ts';
+import { isDeletable, isEditable } from '../expenses/expenseStatus.ts';
 import { applyDeletion, applyEdit, applyRestoration } from '../expenses/expenseTransitions.ts';
 import { buildGroup } from '../groups/buildGroup.ts';
 import { buildPerson, buildUserPerson, type UserProfile } from '../groups/buildPerson.ts';
@@ -56,10 +57,15 @@ function changeExpense(
 ): Expense {
   // A later edit builds on this one, so it must get this base version even if a newer one has synced.
   const base = { ...expense, version: acceptedVersion ?? mutation.baseVersion };
-  if (mutation.type === 'updateExpense') return applyEdit(base, mutation.content, createdAt);
-  return mutation.type === 'deleteExpense'
-    ? applyDeletion(base, createdAt)
-    : applyRestoration(base, createdAt);
+  // A payment that its checkout controls stays as it is, because the server will refuse the write.
+  switch (mutation.type) {
+    case 'updateExpense':
+      return isEditable(expense) ? applyEdit(base, mutation.content, createdAt) : expense;
+    case 'deleteExpense':
+      return isDeletable(expense) ? applyDeletion(base, createdAt) : expense;
+    case 'restoreExpense':
+      return applyRestoration(base, createdAt);
+  }
 }
 
 function getChangedRows(

@@ -2,7 +2,7 @@ import type { ErrorBody } from '@tallygrove/core/errors';
 import { AxiosError, type AxiosRequestConfig, create as createAxios, isAxiosError } from 'axios';
 import { ApiError, NetworkError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiClient {
   baseUrl: string;

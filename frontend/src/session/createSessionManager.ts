@@ -10,6 +10,7 @@ import { parseStoredJson } from '../sync/parseStoredJson';
 import { throwStorageError } from '../sync/StorageError';
 import { getAccountKeyPrefix } from '../sync/storageKeys';
 import { openSession, type Session } from './openSession';
+import { readSessionToken } from './readSessionToken';
 
 export const ACTIVE_USER_KEY = 'device/activeUser';
 /** Present from a sign-out until the server has revoked that session. */
@@ -65,7 +66,7 @@ export function createSessionManager(services: Services): SessionManager {
       const [isPending] = await keyValueStore.readMany([PENDING_REVOCATION_KEY]);
       if (!isPending) return;
       try {
-        await createApiClient(apiUrl, { token: await tokenStore.read() }).request({
+        await createApiClient(apiUrl, { token: await readSessionToken(tokenStore) }).request({
           method: 'POST',
           url: '/auth/sign-out',
           data: {},

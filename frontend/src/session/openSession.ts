@@ -3,6 +3,7 @@ import { type ApiClient, createApiClient } from '../api/createApiClient';
 import type { Services } from '../services';
 import { openSyncEngine, type SyncEngine } from '../sync/openSyncEngine';
 import { startSyncScheduler } from '../sync/startSyncScheduler';
+import { readSessionToken } from './readSessionToken';
 
 /** Everything that belongs to the signed-in account. */
 export interface Session {
@@ -14,7 +15,7 @@ export interface Session {
 
 export async function openSession(services: Services, user: User): Promise<Session> {
   const api = createApiClient(services.apiUrl, {
-    token: await services.tokenStore.read(),
+    token: await readSessionToken(services.tokenStore),
     userId: user.id,
   });
   const engine = await openSyncEngine(services, api, user);

@@ -1,5 +1,6 @@
 import type { GroupData } from '@tallygrove/core/api/syncSchemas';
 import type { ConfirmedState } from '@tallygrove/core/sync/applySyncPage';
+import { logError } from '../platform/logError';
 import type { KeyValueStore } from '../services';
 import { type CacheChunk, hasSameRows, splitIntoChunks } from './cacheChunks';
 import { parseStoredJson } from './parseStoredJson';
@@ -37,9 +38,19 @@ export function createCacheStorage(keyValueStore: KeyValueStore, userId: string)
   let storedManifestText: string | null | undefined;
   let storedGroups = new Map<string, GroupData>();
 
+  /** The cache can be fetched again, so values that cannot be read count as missing. */
+  async function readTexts(keys: string[]): Promise<(string | null)[]> {
+    try {
+      return await keyValueStore.readMany(keys);
+    } catch (error) {
+      logError(error);
+      return keys.map(() => null);
+    }
+  }
+
   /** Returns null when any part is unreadable, because a partial group has wrong balances. */
   async function readGroup(groupId: string): Promise<GroupData | null> {
-    const [headerText] = await keyValueStore.readMany([getHeaderKey(groupId)]);
+    const [headerText] = await readTexts([getHeaderKey(groupId)]);
     const header = parseStoredJson<GroupHeader>(headerText, ({ chunkIndexes }) =>
       Array.isArray(chunkIndexes),
     );
@@ -47,7 +58,7 @@ export function createCacheStorage(keyValueStore: KeyValueStore, userId: string)
 
     const { chunkIndexes, ...headerRows } = header;
     const data: GroupData = { ...headerRows, expenses: [], comments: [] };
-    for (const text of await keyValueStore.readMany(
+    for (const text of await readTexts(
       chunkIndexes.map((chunkIndex) => getChunkKey(groupId, chunkIndex)),
     )) {
       const chunk = parseStoredJson<CacheChunk>(
@@ -115,7 +126,7 @@ export function createCacheStorage(keyValueStore: KeyValueStore, userId: string)
 
   return {
     async readIfChanged() {
-      const [manifestText] = await keyValueStore.readMany([manifestKey]);
+      const [manifestText] = await readTexts([manifestKey]);
       if (manifestText === storedManifestText) return null;
       const manifest = parseStoredJson<Manifest>(
         manifestText,

@@ -1,3 +1,4 @@
+import { isMutation } from '@tallygrove/core/sync/isMutation';
 import type { KeyValueStore } from '../services';
 import { parseStoredJson } from './parseStoredJson';
 import { QUEUE_FORMAT_VERSION, QUEUE_STATUSES, type QueueEntry } from './queueEntry';
@@ -21,7 +22,7 @@ function isQueueEntry({ formatVersion, status, mutation }: Partial<QueueEntry>):
   return (
     formatVersion === QUEUE_FORMAT_VERSION &&
     QUEUE_STATUSES.some((known) => known === status) &&
-    mutation?.type !== undefined
+    isMutation(mutation)
   );
 }
 

@@ -5,6 +5,7 @@ import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
 import { logError } from '../platform/logError';
 import type { Services } from '../services';
 import type { AppStore, SyncStatus } from '../store/appStore';
+import { createChangePuller } from './createChangePuller';
 import { createLocalReplica } from './createLocalReplica';
 import { listWithDependants } from './listWithDependants';
 import { getNextPosition, QUEUE_FORMAT_VERSION, type QueueEntry } from './queueEntry';
@@ -43,6 +44,7 @@ export async function openSyncEngine(
 ): Promise<SyncEngine> {
   const { tabCoordinator, generateId } = services;
   const replica = createLocalReplica(services, user);
+  const pullChanges = createChangePuller(api);
   await replica.reload();
   const unsubscribeFromTabs = tabCoordinator.subscribe(() => void replica.reload().catch(logError));
   let queuedCycle: Promise<SyncStatus> | null = null;
@@ -64,7 +66,7 @@ export async function openSyncEngine(
     queuedCycle = null;
     let syncStatus: SyncStatus = 'online';
     try {
-      if (!isClosed) await runSyncCycle(api, replica);
+      if (!isClosed) await runSyncCycle(api, pullChanges, replica);
     } catch (error) {
       // Closing the replica is what ends a cycle that is still running.
       if (!isClosed) syncStatus = getFailureStatus(error);

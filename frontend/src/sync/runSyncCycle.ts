@@ -1,11 +1,12 @@
 import type { ApiClient } from '../api/createApiClient';
 import { ApiError } from '../api/errors';
+import type { PullChanges } from './createChangePuller';
 import type { LocalReplica } from './createLocalReplica';
 import { offerLostWrites } from './offerLostWrites';
-import { pullChanges } from './pullChanges';
 import type { QueueEntry } from './queueEntry';
 import { rebaseSuccessors } from './rebaseMutation';
 import { sendEntry } from './sendEntry';
+import { StorageError } from './StorageError';
 
 function findPendingEntry({ store }: LocalReplica): QueueEntry | undefined {
   return store.getState().queue.entries.find(({ status }) => status === 'pending');
@@ -22,23 +23,28 @@ async function pushPendingEntries(api: ApiClient, replica: LocalReplica): Promis
   }
 }
 
-async function pullIntoReplica(api: ApiClient, replica: LocalReplica): Promise<void> {
+async function pullIntoReplica(pullChanges: PullChanges, replica: LocalReplica): Promise<void> {
   const cached = replica.store.getState().confirmed;
-  const pulled = await pullChanges(api, cached);
+  const pulled = await pullChanges(cached);
   if (cached.epoch !== null && cached.epoch !== pulled.epoch)
     await offerLostWrites(replica, pulled);
   await replica.saveConfirmedState(pulled);
 }
 
 /** Sends the pending entries in order, then fetches changes. The caller holds the sync lock. */
-export async function runSyncCycle(api: ApiClient, replica: LocalReplica): Promise<void> {
+export async function runSyncCycle(
+  api: ApiClient,
+  pullChanges: PullChanges,
+  replica: LocalReplica,
+): Promise<void> {
   await replica.reload();
   try {
     await pushPendingEntries(api, replica);
   } catch (error) {
-    // A write that gets 429 or 5xx delays the later writes, but not other members' changes.
-    if (error instanceof ApiError) await pullIntoReplica(api, replica);
+    // A 429, a 5xx or a full device delays the later writes, but not other members' changes.
+    if (error instanceof ApiError || error instanceof StorageError)
+      await pullIntoReplica(pullChanges, replica);
     throw error;
   }
-  await pullIntoReplica(api, replica);
+  await pullIntoReplica(pullChanges, replica);
 }

@@ -2,6 +2,9 @@ import type { ApiClient } from '../api/createApiClient';
 import type { OpenSocket } from '../services';
 import { getRetryDelayMs } from './getRetryDelayMs';
 
+/** Every connection starts with a hint, so only its duration shows that the backoff can reset. */
+const STABLE_CONNECTION_MS = 30_000;
+
 /** Keeps a WebSocket open and calls `onHint` for each message. Returns the function that closes it. */
 export function subscribeToChangeHints(
   openSocket: OpenSocket,
@@ -14,12 +17,11 @@ export function subscribeToChangeHints(
 
   function connect(): void {
     socket = openSocket(`${api.baseUrl.replace(/^http/, 'ws')}/live`, api.headers);
-    socket.onmessage = () => {
-      failureCount = 0;
-      onHint();
-    };
+    const openedAtMs = Date.now();
+    socket.onmessage = () => onHint();
     socket.onclose = () => {
-      failureCount += 1;
+      const wasStable = Date.now() - openedAtMs >= STABLE_CONNECTION_MS;
+      failureCount = wasStable ? 1 : failureCount + 1;
       reconnectTimer = setTimeout(connect, getRetryDelayMs(failureCount));
     };
   }
