@@ -57,9 +57,9 @@ export async function createDueCopies(dependencies: Dependencies, now: Date): Pr
     );
 
   for (const { series } of candidates) {
-    const today = getDateInTimeZone(now, series.timeZone);
-    if (!isDue(series.nextDueDate, today)) continue;
     try {
+      const today = getDateInTimeZone(now, series.timeZone);
+      if (!isDue(series.nextDueDate, today)) continue;
       await runWrite(dependencies, async (write) =>
         createSeriesCopies(
           await lockGroupAsPerson(write, series.groupId, series.createdBy),

@@ -5,8 +5,10 @@ import {
   buildEdit,
   buildRestoration,
 } from '@tallygrove/dev/testing/testMutations';
-import { afterAll, afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { afterAll, afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createDueCopies } from './createDueCopies.ts';
+import { recurringSeries } from './tables.ts';
 
 // The dates are in 2127, so that the server's own scheduled job finds nothing due.
 const server = await startTestServer();
@@ -69,6 +71,20 @@ it.each([
   });
   await runJobOn('2127-01-07');
   expect((await fetchSchedule()).dates).toEqual(expectedDates);
+});
+
+it("creates copies when another group's series has a time zone that this runtime lacks", async () => {
+  const otherGroup = await ana.createGroup();
+  await ana.addExpense(otherGroup, { recurrence: 'monthly', date: '2127-01-01' });
+  await server.dependencies.db
+    .update(recurringSeries)
+    .set({ timeZone: 'Mars/Olympus' })
+    .where(eq(recurringSeries.groupId, otherGroup.groupId));
+  onTestFinished(() => ana.mutate({ type: 'deleteGroup', groupId: otherGroup.groupId }));
+
+  await ana.addExpense(group, MONTHLY_RENT);
+  await runJobOn('2127-02-28');
+  expect((await fetchSchedule()).dates).toEqual(['2127-01-31', '2127-02-28']);
 });
 
 it('keeps repeating after one bill is deleted', async () => {
