@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { type ComponentType, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import type { GroupExpense } from '../store/selectors';
 import { createThemedStyles } from '../theme/ThemeContext';
@@ -47,37 +47,45 @@ export function ExpenseListScreen({
   const { formatMonth } = useFormatters();
   const refreshControl = useSyncRefreshControl();
   const { items, headingIndexes } = useMemo(() => buildMonthItems(entries), [entries]);
-  // A browser does not lay out a covered screen, where FlashList would pin a heading over the header.
-  const hasLayout = useIsFocused() || Platform.OS !== 'web';
+  // A FlashList that starts empty ignores its header's height until the first scroll event, and would
+  // pin a heading over the header.
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function renderItem({ item, target }: ListRenderItemInfo<MonthItem>): ReactElement | null {
+    if (typeof item !== 'string') {
+      const friendPersonId = friendPersonIds?.get(item.expense.groupId);
+      return (
+        <View style={styles.row}>
+          <RowComponent
+            view={item.view}
+            expense={item.expense}
+            showsGroup={showsGroup}
+            friendPersonId={friendPersonId}
+          />
+        </View>
+      );
+    }
+    const isSticky = target === 'StickyHeader';
+    if (isSticky && !isScrolled) return null;
+    return (
+      // FlashList draws the sticky copy outside the padded content.
+      <View style={[styles.heading, isSticky && { paddingHorizontal: gutter }]}>
+        <SectionLabel title={formatMonth(item)} />
+      </View>
+    );
+  }
 
   return (
     <ListScreen
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => typeof item}
-      stickyHeaderIndices={hasLayout ? headingIndexes : undefined}
+      stickyHeaderIndices={headingIndexes}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      renderItem={({ item, target }) =>
-        typeof item === 'string' ? (
-          // FlashList draws the sticky copy outside the padded content.
-          <View
-            style={[styles.heading, target === 'StickyHeader' && { paddingHorizontal: gutter }]}
-          >
-            <SectionLabel title={formatMonth(item)} />
-          </View>
-        ) : (
-          <View style={styles.row}>
-            <RowComponent
-              view={item.view}
-              expense={item.expense}
-              showsGroup={showsGroup}
-              friendPersonId={friendPersonIds?.get(item.expense.groupId)}
-            />
-          </View>
-        )
-      }
+      renderItem={renderItem}
     />
   );
 }
