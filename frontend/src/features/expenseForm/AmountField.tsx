@@ -14,7 +14,12 @@ const IMMEDIATE_ERROR_CODES: AmountErrorCode[] = [
   'ambiguous_separator',
 ];
 
-export function AmountField({ entry }: { entry: EntryFormState }): ReactNode {
+interface AmountFieldProps {
+  entry: EntryFormState;
+  onSubmit: () => void;
+}
+
+export function AmountField({ entry, onSubmit }: AmountFieldProps): ReactNode {
   const { form, draft, source, updateDraft } = entry;
   const { t } = useTranslation();
   const { field } = useController({
@@ -39,7 +44,7 @@ export function AmountField({ entry }: { entry: EntryFormState }): ReactNode {
       autoFocus={!isEdit(source)}
       returnKeyType="next"
       submitBehavior="submit"
-      onSubmitEditing={() => form.setFocus('description')}
+      onSubmitEditing={onSubmit}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@tallygrove/core/limits';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { validateText } from '../../components/validateText';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
@@ -33,6 +34,8 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
   const view = entry.target?.view;
   const targetSheet = useSheetState();
   const scopeSheet = useSheetState();
+  // `form.setFocus` waits for a timer, so a fast typist's next keys would go to the amount.
+  const descriptionRef = useRef<TextInput>(null);
   const [isUploading, setIsUploading] = useState(false);
   const save = useSaveEntry(entry, {
     onMissingTarget: targetSheet.open,
@@ -61,9 +64,10 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
           <SeriesEditNotice series={source.editedSeries} recurrence={entry.draft.recurrence} />
         )}
         {kind === 'iou' && <IouFields entry={entry} onChooseTarget={targetSheet.open} />}
-        <AmountField entry={entry} />
+        <AmountField entry={entry} onSubmit={() => descriptionRef.current?.focus()} />
         <Column gap="sm">
           <FormTextField
+            ref={descriptionRef}
             control={form.control}
             name="description"
             rules={{ validate: (_value, { description }) => validateDescription(description) }}
