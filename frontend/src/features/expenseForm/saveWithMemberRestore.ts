@@ -1,6 +1,7 @@
 import { DomainError } from '@tallygrove/core/errors';
 import { getPersonName } from '../../components/personNames';
 import { i18n } from '../../i18n/i18n';
+import { playSuccessHaptic } from '../../platform/haptics';
 import type { Session } from '../../session/openSession';
 import { requestConfirmation } from '../../ui/confirmation';
 import { restoreMember } from '../groupSettings/restoreMember';
@@ -21,6 +22,7 @@ export async function saveWithMemberRestore(
 ): Promise<boolean> {
   try {
     await saveEntry(session.engine, request);
+    playSuccessHaptic();
     return true;
   } catch (error) {
     const personId = getRemovedPersonId(error);

@@ -17,6 +17,7 @@ import {
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { playSuccessHaptic } from '../../platform/haptics';
 import { useServices, useSession } from '../../session/SessionContext';
 import { showToast } from '../../ui/toast';
 import type { PaymentFormValues } from '../payments/paymentFormValues';
@@ -117,6 +118,7 @@ export function useSettlementForm(
       type: 'createSettlement',
       payments: payments.map((payment) => ({ ...payment, id: generateId() })),
     });
+    playSuccessHaptic();
     showToast(t('payments.recorded'));
     allowRemoval();
     navigation.goBack();
