@@ -1,6 +1,5 @@
 import type { Expense } from '@tallygrove/core/api/expenseSchemas';
 import { getMonthKey } from '@tallygrove/core/dates/calendarDate';
-import { getParticipantIds } from '@tallygrove/core/expenses/expenseContent';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -14,21 +13,7 @@ import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { useSheetState } from '../../ui/useSheetState';
-
-/** Null matches every expense. */
-export interface ExpenseFilter {
-  personId: string | null;
-  monthKey: string | null;
-}
-
-export const EMPTY_FILTER: ExpenseFilter = { personId: null, monthKey: null };
-
-export function matchesFilter(expense: Expense, { personId, monthKey }: ExpenseFilter): boolean {
-  return (
-    (monthKey === null || getMonthKey(expense.date) === monthKey) &&
-    (personId === null || getParticipantIds(expense).has(personId))
-  );
-}
+import type { ExpenseFilter } from './expenseFilter';
 
 function listMonthKeys(expenses: Expense[]): string[] {
   const monthKeys = expenses
