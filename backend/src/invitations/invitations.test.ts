@@ -154,6 +154,17 @@ it('keeps the emailed code valid when another member is removed', async () => {
   expect((await requestJoin(ben, await readEmailedCode(ben.user.email))).data).toEqual({ groupId });
 });
 
+it('resets the emailed code when its recipient is removed', async () => {
+  const { ana, cleo, groupId, cleoId } = await createInvitation();
+  await inviteByEmail(ana, groupId, cleo.user.email);
+
+  await requestRemoval(ana, groupId, cleoId);
+
+  expect((await requestJoin(cleo, await readEmailedCode(cleo.user.email))).data.code).toBe(
+    'invite_code_reset',
+  );
+});
+
 it('resets the emailed code when its sender is removed', async () => {
   const { ana, cleo, groupId, cleoId } = await createInvitation();
   const secondEmail = generateTestEmail();
