@@ -44,8 +44,8 @@ export async function deleteGroup(write: GroupWrite): Promise<void> {
 export async function restoreGroup(write: GroupWrite): Promise<void> {
   assertCreatorRights(write);
   if (!write.group.deletedAt) return;
+  await skipElapsedGroupPeriods(write, write.group.deletedAt);
   await updateGroup(write, { deletedAt: null });
-  await skipElapsedGroupPeriods(write);
   await invalidateInvitationLists(write, await listInvitedEmails(write));
   await recordActivity(write, 'group_restored', write.group.id);
 }

@@ -36,27 +36,27 @@ async function createSeriesCopies(
       seriesId,
     };
     await insertExpense(write, copy, nextOccurrenceIndex);
-    await recordActivity(write, 'expense_repeated', copy.id, copy.version);
     nextDueDate = getNextDueDate(series.template, nextDueDate);
     nextOccurrenceIndex += 1;
+    // A back-dated series creates up to 120 copies at once, so only the latest sends a notification.
+    const isPushEnabled = write.isPushEnabled && !isDue(nextDueDate, today);
+    await recordActivity({ ...write, isPushEnabled }, 'expense_repeated', copy.id, copy.version);
   }
   await updateSeries(write, seriesId, { nextDueDate, nextOccurrenceIndex });
 }
 
 /** Creates one copy for each period of each series that is due at `now` in the series' time zone. */
 export async function createDueCopies(dependencies: Dependencies, now: Date): Promise<void> {
+  const { id, groupId, createdBy, timeZone, nextDueDate } = recurringSeries;
   const candidates = await dependencies.db
-    .select({ series: recurringSeries })
+    .select({ id, groupId, createdBy, timeZone, nextDueDate })
     .from(recurringSeries)
-    .innerJoin(groups, eq(groups.id, recurringSeries.groupId))
+    .innerJoin(groups, eq(groups.id, groupId))
     .where(
-      and(
-        lte(recurringSeries.nextDueDate, getDateInTimeZone(now, EARLIEST_TIME_ZONE)),
-        isNull(groups.deletedAt),
-      ),
+      and(lte(nextDueDate, getDateInTimeZone(now, EARLIEST_TIME_ZONE)), isNull(groups.deletedAt)),
     );
 
-  for (const { series } of candidates) {
+  for (const series of candidates) {
     try {
       const today = getDateInTimeZone(now, series.timeZone);
       if (!isDue(series.nextDueDate, today)) continue;

@@ -184,6 +184,18 @@ it('skips the periods that passed while the group was deleted', async () => {
   expect(await fetchSchedule()).toEqual({ dates: ['2020-01-31'], nextDueDate: '2020-04-30' });
 });
 
+it('keeps a copy that was due before the group was deleted and at once restored', async () => {
+  vi.setSystemTime('2020-01-31T12:00:00Z');
+  await ana.addExpense(group, { recurrence: 'monthly', date: '2020-01-31' });
+
+  vi.setSystemTime('2020-02-29T00:05:00Z');
+  await ana.mutate({ type: 'deleteGroup', groupId: group.groupId });
+  await ana.mutate({ type: 'restoreGroup', groupId: group.groupId });
+  await runJobOn('2020-02-29');
+
+  expect((await fetchSchedule()).dates).toEqual(['2020-01-31', '2020-02-29']);
+});
+
 it('refuses a series with more than 120 past copies', async () => {
   const { data } = await ana.sendMutation(
     buildCreation(group, { recurrence: 'weekly', date: '2020-01-01' }),

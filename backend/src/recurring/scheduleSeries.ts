@@ -26,13 +26,17 @@ function buildTemplate({ people }: GroupWrite, content: ExpenseContent): Expense
   return { ...content, receiptUrl: null, items: [], convertedFrom: null };
 }
 
+function getDueDateAfter({ template, timeZone }: SeriesRow, instant: string): string {
+  return getNextDueDate(template, getDateInTimeZone(instant, timeZone));
+}
+
 /** Continues a series with its first period after today. Earlier periods get no copy. */
-async function scheduleAfterToday(
-  write: GroupWrite,
-  { id, template, timeZone }: SeriesRow,
-): Promise<void> {
-  const nextDueDate = getNextDueDate(template, getDateInTimeZone(write.now, timeZone));
-  await updateSeries(write, id, { template, nextDueDate, stoppedByExpenseId: null });
+async function scheduleAfterToday(write: GroupWrite, series: SeriesRow): Promise<void> {
+  await updateSeries(write, series.id, {
+    template: series.template,
+    nextDueDate: getDueDateAfter(series, write.now),
+    stoppedByExpenseId: null,
+  });
 }
 
 /** Returns the id of a new series that repeats `content`, or null when it does not repeat. */
@@ -123,12 +127,16 @@ export async function resumeSeriesStoppedBy(write: GroupWrite, expense: Expense)
 }
 
 /** Skips the periods that passed while the group was deleted, so a restore keeps its balances. */
-export async function skipElapsedGroupPeriods(write: GroupWrite): Promise<void> {
+export async function skipElapsedGroupPeriods(write: GroupWrite, deletedAt: string): Promise<void> {
   const activeSeries = await write.db
     .select()
     .from(recurringSeries)
     .where(
       and(eq(recurringSeries.groupId, write.group.id), isNotNull(recurringSeries.nextDueDate)),
     );
-  for (const series of activeSeries) await scheduleAfterToday(write, series);
+  for (const series of activeSeries) {
+    const hasElapsedPeriod =
+      getDueDateAfter(series, deletedAt) !== getDueDateAfter(series, write.now);
+    if (hasElapsedPeriod) await scheduleAfterToday(write, series);
+  }
 }
