@@ -10,28 +10,22 @@ import type { FastifyReply } from 'fastify';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/appTypes.ts';
 import { EMPTY_RESPONSE } from '../http/routeSchemas.ts';
-import type { UserRow } from '../users/tables.ts';
-import { findOrCreateUser, toUser } from '../users/userQueries.ts';
+import { toUser } from '../users/userQueries.ts';
 import { SESSION_COOKIE_NAME } from './authenticateRequest.ts';
 import { disconnectSessions } from './disconnectSessions.ts';
-import { setPassword, verifyPassword } from './passwords.ts';
-import {
-  createSession,
-  revokeOtherSessions,
-  revokeSession,
-  SESSION_LIFETIME_SECONDS,
-} from './sessions.ts';
-import { consumeSignInCode, sendSignInCode } from './signInCodes.ts';
+import { setPassword } from './passwords.ts';
+import { revokeOtherSessions, revokeSession, SESSION_LIFETIME_SECONDS } from './sessions.ts';
+import { type SignInResult, signInWithCode, signInWithPassword } from './signIn.ts';
+import { sendSignInCode } from './signInCodes.ts';
 
 export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
   const { db, settings } = dependencies;
 
-  async function signIn(
+  function deliverToken(
     reply: FastifyReply,
-    user: UserRow,
+    { user, token }: SignInResult,
     useCookie: boolean,
-  ): Promise<SignInResponse> {
-    const token = await createSession(db, user.id);
+  ): SignInResponse {
     if (!useCookie) return { token, user: toUser(user) };
     reply.setCookie(SESSION_COOKIE_NAME, token, {
       path: '/',
@@ -69,10 +63,8 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
         response: { 200: signInResponseSchema },
       },
     },
-    async ({ body }, reply) => {
-      await consumeSignInCode(db, body.email, body.code);
-      return signIn(reply, await findOrCreateUser(db, body.email), body.useCookie);
-    },
+    async ({ body }, reply) =>
+      deliverToken(reply, await signInWithCode(db, body.email, body.code), body.useCookie),
   );
 
   app.post(
@@ -86,7 +78,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
       },
     },
     async ({ body }, reply) =>
-      signIn(reply, await verifyPassword(db, body.email, body.password), body.useCookie),
+      deliverToken(reply, await signInWithPassword(db, body.email, body.password), body.useCookie),
   );
 
   app.put(

@@ -2,8 +2,8 @@ import type { ProStatus } from '@tallygrove/core/api/billingSchemas';
 import { calendarDateSchema, emailSchema } from '@tallygrove/core/api/primitiveSchemas';
 import { ConfigError } from '../config.ts';
 import type { Database } from '../db/database.ts';
-import { findUserByEmail, updateUser } from '../users/userQueries.ts';
-import { calculateProStatus, lockUser } from './proStatus.ts';
+import { findUserByEmail, lockUser, updateUser } from '../users/userQueries.ts';
+import { calculateProStatus } from './proStatus.ts';
 import { proGrants } from './tables.ts';
 
 /**

@@ -1,14 +1,8 @@
 import type { ProStatus } from '@tallygrove/core/api/billingSchemas';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
-import { users } from '../users/tables.ts';
 import { findLatestSubscription } from './subscriptionQueries.ts';
 import { proGrants } from './tables.ts';
-
-/** Serializes the transactions that change one user's subscriptions or grant. */
-export async function lockUser(db: Database, userId: string): Promise<void> {
-  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
-}
 
 /** Pro lasts until the last of the user's subscriptions and support grant expires. */
 export async function calculateProStatus(

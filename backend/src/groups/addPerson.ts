@@ -5,6 +5,7 @@ import { sendInvitationWithinLimit } from '../invitations/sendInvitation.ts';
 import { getUserRow } from '../users/userQueries.ts';
 import { findUserPerson } from './departures.ts';
 import { getActorUserId, type GroupWrite } from './lockGroup.ts';
+import { lockUsers } from './lockUsers.ts';
 import { addMembership, areFriends } from './memberships.ts';
 import { insertPerson } from './personQueries.ts';
 
@@ -15,6 +16,8 @@ async function addFriend(write: GroupWrite, personId: string, friendUserId: stri
       `userId (${friendUserId}) already has a person in this group`,
     );
   }
+  // Locked first, so that the friend's profile edit or account deletion is complete or has to wait.
+  await lockUsers(write, { userIds: [friendUserId] });
   if (!(await areFriends(write.db, getActorUserId(write), friendUserId))) {
     throw new DomainError('not_found', `userId (${friendUserId}) is not a friend of the caller`);
   }

@@ -8,6 +8,7 @@ import { listInvitedEmails } from '../invitations/groupInvitations.ts';
 import type { Write } from '../sync/runWrite.ts';
 import { deleteDeparture, findUserPerson } from './departures.ts';
 import { type GroupWrite, lockGroupAsPerson, updateGroup } from './lockGroup.ts';
+import { assertAllGroupsLocked } from './lockUserGroups.ts';
 import { lockUsers } from './lockUsers.ts';
 import { updatePerson } from './personQueries.ts';
 import { revokeAccess } from './revokeAccess.ts';
@@ -46,21 +47,23 @@ async function detachUserFromGroup(
   await updatePerson(write, { ...convertToPlaceholder(person), contactId });
 
   const successor = findSuccessor(write.people, person.id);
-  if (!successor) await updateGroup(write, { deletedAt: write.group.deletedAt ?? write.now });
-  else if (write.group.creatorId === person.id)
-    await updateGroup(write, { creatorId: successor.id });
+  if (!successor) return updateGroup(write, { deletedAt: write.group.deletedAt ?? write.now });
+  if (write.group.creatorId === person.id) await updateGroup(write, { creatorId: successor.id });
+  // Whoever claims `person` next has the creator's rights too, and could undo the successor's claim.
+  if (write.group.isPrivatePair) await deleteClaim(write.db, successor);
 }
 
 /**
  * Turns all of a user's people into placeholders, so that the account can be deleted with no change
  * to any balance. They share one contactId and so remain one friend. A group with no other user is
- * marked deleted, for the purge job. Call this before locking the user's row.
+ * marked deleted, for the purge job. Call it first in a `runAccountWrite`.
  */
 export async function detachUserFromGroups(write: Write, userId: string): Promise<void> {
   const groupWrites = await lockCurrentAndFormerGroups(write, userId);
   const emails: string[] = [];
   for (const groupWrite of groupWrites) emails.push(...(await listInvitedEmails(groupWrite)));
   await lockUsers(write, { userIds: [userId], emails });
+  await assertAllGroupsLocked(write.db, userId, groupWrites);
 
   const contactId = uuidv7();
   for (const groupWrite of groupWrites) await detachUserFromGroup(groupWrite, userId, contactId);

@@ -3,14 +3,9 @@ import { DomainError } from '@tallygrove/core/errors';
 import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import { eq } from 'drizzle-orm';
 import type { Write } from '../sync/runWrite.ts';
-import {
-  assertGroupMember,
-  createGroupNotFoundError,
-  findMember,
-  getMember,
-} from './assertGroupMember.ts';
+import { assertGroupMember, createGroupNotFoundError, getMember } from './assertGroupMember.ts';
 import { incrementChangeSequence } from './incrementChangeSequence.ts';
-import { type GroupRow, groups, memberships } from './tables.ts';
+import { type GroupRow, groups } from './tables.ts';
 
 /** A write that holds a group's lock. It stamps each changed row with `group.changeSequence`. */
 export interface GroupWrite extends Write {
@@ -20,7 +15,7 @@ export interface GroupWrite extends Write {
   actor: Person;
 }
 
-function createGroupWrite(
+export function createGroupWrite(
   write: Write,
   group: GroupRow,
   people: Person[],
@@ -60,28 +55,34 @@ export async function lockGroup(
   return groupWrite;
 }
 
+async function lockGroupRow({ db }: Write, groupId: string): Promise<GroupRow | undefined> {
+  const [group] = await db.select().from(groups).where(eq(groups.id, groupId)).for('no key update');
+  return group;
+}
+
 /** Like `lockGroup`, for a write that changes no synced row and so needs no new sequence. */
 export async function lockGroupWithoutChange(
   write: Write,
   userId: string,
   groupId: string,
 ): Promise<GroupWrite> {
-  const [group] = await write.db
-    .select()
-    .from(groups)
-    .where(eq(groups.id, groupId))
-    .for('no key update');
+  const group = await lockGroupRow(write, groupId);
   if (!group) throw createGroupNotFoundError(groupId);
   const { people, actor } = await assertGroupMember(write.db, userId, groupId);
   assertGroupNotDeleted(group);
   return { ...write, group, people, actor };
 }
 
+/** Locks a group with no membership check. Returns null when it does not exist. */
+export async function lockGroupIfExists(write: Write, groupId: string): Promise<GroupWrite | null> {
+  const group = await lockGroupRow(write, groupId);
+  return group ? lockGroupAsPerson(write, groupId, group.creatorId) : null;
+}
+
 /** Locks a non-deleted group with no membership check, for an invite code or an invitation. */
 export async function lockGroupAsCreator(write: Write, groupId: string): Promise<GroupWrite> {
-  const [group] = await write.db.select().from(groups).where(eq(groups.id, groupId));
-  if (!group) throw createGroupNotFoundError(groupId);
-  const groupWrite = await lockGroupAsPerson(write, groupId, group.creatorId);
+  const groupWrite = await lockGroupIfExists(write, groupId);
+  if (!groupWrite) throw createGroupNotFoundError(groupId);
   assertGroupNotDeleted(groupWrite.group);
   return groupWrite;
 }
@@ -97,23 +98,6 @@ export async function lockGroupAsPerson(
   if (!actor)
     throw new DomainError('person_not_in_group', `personId (${personId}) is not in this group`);
   return createGroupWrite(write, group, people, actor);
-}
-
-/** Locks all of a user's groups. Leaves `updatedAt`, which orders the group list, unchanged. */
-export async function lockUserGroups(write: Write, userId: string): Promise<GroupWrite[]> {
-  const rows = await write.db
-    .select()
-    .from(memberships)
-    .where(eq(memberships.userId, userId))
-    .orderBy(memberships.groupId);
-  const groupWrites: GroupWrite[] = [];
-  for (const { groupId } of rows) {
-    const { group, people } = await incrementChangeSequence(write.db, groupId, null);
-    // A concurrent write can remove the user until this one holds the group's lock.
-    const actor = findMember(people, userId);
-    if (actor) groupWrites.push(createGroupWrite(write, group, people, actor));
-  }
-  return groupWrites;
 }
 
 export async function updateGroup(write: GroupWrite, changes: Partial<GroupRow>): Promise<void> {

@@ -8,7 +8,7 @@ import { users } from '../users/tables.ts';
  */
 export async function lockUsers(
   write: Write,
-  { userIds = [], emails }: { userIds?: string[]; emails: string[] },
+  { userIds = [], emails = [] }: { userIds?: string[]; emails?: string[] },
 ): Promise<string[]> {
   if (userIds.length === 0 && emails.length === 0) return [];
   const rows = await write.db

@@ -1,4 +1,3 @@
-import { createTestContent } from '@tallygrove/core/testing/factories';
 import {
   createNewPerson,
   fetchInviteCode,
@@ -7,7 +6,7 @@ import {
   requestRemoval,
 } from '@tallygrove/dev/testing/memberRequests';
 import { startTestServer } from '@tallygrove/dev/testing/startTestServer';
-import { buildCreation, buildDeletion } from '@tallygrove/dev/testing/testMutations';
+import { buildCreation, buildDeletion, buildEdit } from '@tallygrove/dev/testing/testMutations';
 import type { TestGroup, TestUser } from '@tallygrove/dev/testing/testUser';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -17,6 +16,7 @@ import { detachUserFromGroups } from './detachUserFromGroups.ts';
 import { lockGroup } from './lockGroup.ts';
 import { removePerson } from './memberChanges.ts';
 import { groups } from './tables.ts';
+import { sendDuringWrite } from './testing/sendDuringWrite.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -28,14 +28,6 @@ async function createFlat() {
   const group = await ana.createGroup({ members: [ben, cleo] });
   const [anaId, benId, cleoId] = group.personIds;
   return { ana, ben, cleo, group, groupId: group.groupId, anaId, benId, cleoId };
-}
-
-async function waitForBlockedQuery() {
-  const query =
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  await expect
-    .poll(async () => (await server.dependencies.pool.query(query)).rowCount, { timeout: 60_000 })
-    .toBe(1);
 }
 
 function recordPayment(
@@ -53,17 +45,8 @@ function recordPayment(
   });
 }
 
-function requestEdit(member: TestUser, { groupId, personIds }: TestGroup, id: string, options) {
-  const content = createTestContent({ splitBetween: personIds, ...options });
-  return member.sendMutation({
-    type: 'updateExpense',
-    id,
-    groupId,
-    baseVersion: 1,
-    content,
-    seriesScope: 'single',
-    timeZone: 'UTC',
-  });
+function requestEdit(member: TestUser, group: TestGroup, id: string, options) {
+  return member.sendMutation(buildEdit(group, id, 1, options));
 }
 
 function requestRestore(member: TestUser, groupId: string, personId: string) {
@@ -141,17 +124,15 @@ describe('removing', () => {
 
   it("refuses a write that waited for the lock during its author's removal", async () => {
     const { ana, cleo, group, groupId, cleoId } = await createFlat();
+    const creation = buildCreation(group, { splitBetween: group.personIds.slice(0, 2) });
 
-    const { response } = await runWrite(server.dependencies, async (write) => {
-      await removePerson(await lockGroup(write, ana.user.id, groupId), cleoId);
-      const blockedResponse = cleo.sendMutation(
-        buildCreation(group, { splitBetween: group.personIds.slice(0, 2) }),
-      );
-      await waitForBlockedQuery();
-      return { response: blockedResponse };
-    });
+    const { data } = await sendDuringWrite(
+      server.dependencies,
+      async (write) => removePerson(await lockGroup(write, ana.user.id, groupId), cleoId),
+      () => cleo.sendMutation(creation),
+    );
 
-    expect((await response).data.code).toBe('group_not_found');
+    expect(data.code).toBe('group_not_found');
   });
 
   it('ignores a deleted expense', async () => {

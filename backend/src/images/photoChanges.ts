@@ -15,14 +15,6 @@ const PHOTO_UPLOAD_LIMIT: AttemptLimit = {
   windowMinutes: 60,
 };
 
-export async function setAvatarUrl(
-  dependencies: Dependencies,
-  userId: string,
-  avatarUrl: string | null,
-): Promise<void> {
-  await runWrite(dependencies, (write) => updateProfile(write, userId, { avatarUrl }));
-}
-
 /** Returns the new `avatarUrl`. */
 export async function uploadAvatar(
   dependencies: Dependencies,
@@ -32,7 +24,7 @@ export async function uploadAvatar(
   await consumeAttempt(dependencies.db, PHOTO_UPLOAD_LIMIT, userId);
   const image = await storeImage(dependencies, { purpose: 'avatar', ownerId: userId }, upload);
   const avatarUrl = toImageUrl(image.id);
-  await setAvatarUrl(dependencies, userId, avatarUrl);
+  await updateProfile(dependencies, userId, { avatarUrl });
   return avatarUrl;
 }
 

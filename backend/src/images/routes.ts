@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/appTypes.ts';
 import { EMPTY_RESPONSE } from '../http/routeSchemas.ts';
+import { updateProfile } from '../users/updateProfile.ts';
 import { encodeJpeg } from './encodeJpeg.ts';
 import { getVisibleImage } from './getVisibleImage.ts';
 import {
@@ -16,7 +17,7 @@ import {
   IMAGE_UPLOAD_OPTIONS,
   registerImageParser,
 } from './imageBody.ts';
-import { setAvatarUrl, setCoverUrl, uploadAvatar, uploadCover } from './photoChanges.ts';
+import { setCoverUrl, uploadAvatar, uploadCover } from './photoChanges.ts';
 
 const THUMBNAIL_MAX_EDGE_PX = 400;
 
@@ -71,7 +72,7 @@ export function registerImageRoutes(app: App, dependencies: Dependencies): void 
     '/me/avatar',
     { schema: { summary: 'Remove the avatar', response: EMPTY_RESPONSE } },
     async ({ session }) => {
-      await setAvatarUrl(dependencies, session.userId, null);
+      await updateProfile(dependencies, session.userId, { avatarUrl: null });
       return {};
     },
   );

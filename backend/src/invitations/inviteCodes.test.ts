@@ -247,6 +247,21 @@ describe('undoing a claim', () => {
     expect(await fetchPerson(ana, groupId, bennyId)).toMatchObject({ userId: ben.user.id });
   });
 
+  it("cannot remove the user who kept a private pair after its creator's account deletion", async () => {
+    const { ana, ben, cleo } = await createFlat();
+    const { groupId, personIds } = await ana.createGroup({
+      isPrivatePair: true,
+      placeholderNames: ['Ben'],
+    });
+    await requestJoin(ben, await fetchInviteCode(ana, groupId, personIds[1]));
+    await ana.http.delete('/me');
+    await requestJoin(cleo, await fetchInviteCode(ben, groupId, personIds[0]));
+
+    const { data } = await requestClaimUndo(cleo, groupId, personIds[1]);
+
+    expect(data.code).toBe('not_found');
+  });
+
   it('cannot remove the user who created a private pair', async () => {
     const { ana, ben } = await createFlat();
     const { groupId, personIds } = await ana.createGroup({ isPrivatePair: true, members: [ben] });

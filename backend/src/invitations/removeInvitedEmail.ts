@@ -1,21 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies.ts';
-import { lockGroupAsPerson } from '../groups/lockGroup.ts';
+import { lockGroupIfExists } from '../groups/lockGroup.ts';
 import { updatePerson } from '../groups/personQueries.ts';
-import { groups, people } from '../groups/tables.ts';
+import { people } from '../groups/tables.ts';
 import { runWrite, type Write } from '../sync/runWrite.ts';
 import { closeInvitations } from './groupInvitations.ts';
 import { invitations } from './tables.ts';
 
 async function removeEmailFromGroup(write: Write, groupId: string, email: string): Promise<void> {
-  const [group] = await write.db
-    .select({ creatorId: groups.creatorId })
-    .from(groups)
-    .where(eq(groups.id, groupId))
-    .for('no key update');
-  if (!group) return;
-
-  const groupWrite = await lockGroupAsPerson(write, groupId, group.creatorId);
+  const groupWrite = await lockGroupIfExists(write, groupId);
+  if (!groupWrite) return;
   await closeInvitations(groupWrite, eq(invitations.email, email));
   // A placeholder has an address but no invitation when the rate limit skipped it.
   for (const person of groupWrite.people) {

@@ -24,6 +24,13 @@ export function createGatewayPushSender(
   return {
     register: (deviceToken) =>
       db.transaction(async (transaction) => {
+        // The lock makes a concurrent sign-out wait, and finds no row after a finished one.
+        const [session] = await transaction
+          .select({ id: sessions.id })
+          .from(sessions)
+          .where(eq(sessions.id, deviceToken.sessionId))
+          .for('no key update');
+        if (!session) return;
         await transaction
           .delete(deviceTokens)
           .where(eq(deviceTokens.sessionId, deviceToken.sessionId));

@@ -8,7 +8,9 @@ import { sql } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 import { uuidv7 } from 'uuidv7';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { findSession } from '../auth/sessions.ts';
+import { findSession, revokeAllSessions } from '../auth/sessions.ts';
+import { sendDuringWrite } from '../groups/testing/sendDuringWrite.ts';
+import { createDueCopies } from '../recurring/createDueCopies.ts';
 import { createGatewayPushSender } from './createGatewayPushSender.ts';
 import type { PushSender } from './pushSender.ts';
 import { sendActivityPush } from './sendActivityPush.ts';
@@ -43,6 +45,18 @@ describe('activity notifications', () => {
         path: `/expense/${expenseId}`,
       },
     ]);
+  });
+
+  it('notifies only the latest of several copies of a recurring bill', async () => {
+    const { ana, ben, group, groupId } = await createSharedGroup();
+    await ana.addExpense(group, { recurrence: 'monthly', date: '2127-01-01' });
+
+    await createDueCopies(server.dependencies, new Date('2127-04-15T12:00:00Z'));
+
+    const { expenses } = await ana.fetchGroup(groupId);
+    const paths = (await listPushEventsAfterJobs(ben)).map(({ path }) => path);
+    const notifiedExpenses = expenses.filter(({ id }) => paths.includes(`/expense/${id}`));
+    expect(notifiedExpenses.map(({ date }) => date)).toEqual(['2127-01-01', '2127-04-01']);
   });
 
   it('never notifies the actor', async () => {
@@ -230,6 +244,20 @@ describe('createGatewayPushSender', () => {
     await sender.send(device.userId, event);
 
     expect(requests).toMatchObject([{ payload: { devices: [{ token: 'rotated-token' }] } }]);
+  });
+
+  it('ignores a token that is registered while its session is revoked', async () => {
+    const { sender, requests } = await startGateway();
+    const device = await registerNewUser(sender);
+    await sendDuringWrite(
+      server.dependencies,
+      (write) => revokeAllSessions(write.db, device.userId),
+      () => sender.register(device),
+    );
+
+    await sender.send(device.userId, event);
+
+    expect(requests).toEqual([]);
   });
 
   it('posts nothing after unregister', async () => {

@@ -3,7 +3,7 @@ import { type AttemptLimit, consumeAttempt } from '../auth/attemptLimits.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { enqueueJob } from '../jobs/enqueueJob.ts';
 import { runWrite } from '../sync/runWrite.ts';
-import { getUserRow } from '../users/userQueries.ts';
+import { lockUser } from '../users/userQueries.ts';
 import { supportRequests } from './tables.ts';
 
 const SUPPORT_REQUEST_LIMIT: AttemptLimit = {
@@ -19,8 +19,8 @@ export function createSupportRequest(
   message: string,
 ): Promise<void> {
   return runWrite(dependencies, async ({ db, now }) => {
+    const { name, email, language } = await lockUser(db, userId);
     await consumeAttempt(db, SUPPORT_REQUEST_LIMIT, userId);
-    const { name, email, language } = await getUserRow(db, userId);
     const id = uuidv7();
     await db.insert(supportRequests).values({ id, userId, message, createdAt: now });
     await enqueueJob(db, 'sendMail', {

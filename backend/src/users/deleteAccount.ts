@@ -4,8 +4,8 @@ import { revokeAllSessions } from '../auth/sessions.ts';
 import { signInCodes } from '../auth/tables.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { detachUserFromGroups } from '../groups/detachUserFromGroups.ts';
+import { runAccountWrite } from '../groups/lockUserGroups.ts';
 import { removeInvitedEmail } from '../invitations/removeInvitedEmail.ts';
-import { runWrite } from '../sync/runWrite.ts';
 import { mutationOutcomes } from '../sync/tables.ts';
 import { users } from './tables.ts';
 import { getUserRow } from './userQueries.ts';
@@ -18,7 +18,7 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
   const { email } = await getUserRow(dependencies.db, userId);
   await removeInvitedEmail(dependencies, email);
 
-  const revokedSessions = await runWrite(dependencies, async (write) => {
+  const revokedSessions = await runAccountWrite(dependencies, async (write) => {
     const { db } = write;
     await detachUserFromGroups(write, userId);
     await db.delete(mutationOutcomes).where(eq(mutationOutcomes.userId, userId));

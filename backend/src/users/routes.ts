@@ -3,7 +3,6 @@ import { SESSION_COOKIE_NAME } from '../auth/authenticateRequest.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { App } from '../http/appTypes.ts';
 import { EMPTY_RESPONSE } from '../http/routeSchemas.ts';
-import { runWrite } from '../sync/runWrite.ts';
 import { deleteAccount } from './deleteAccount.ts';
 import { updateProfile } from './updateProfile.ts';
 import { toUser } from './userQueries.ts';
@@ -18,8 +17,7 @@ export function registerUserRoutes(app: App, dependencies: Dependencies): void {
         response: { 200: userSchema },
       },
     },
-    async ({ session, body }) =>
-      toUser(await runWrite(dependencies, (write) => updateProfile(write, session.userId, body))),
+    async ({ session, body }) => toUser(await updateProfile(dependencies, session.userId, body)),
   );
 
   app.delete(

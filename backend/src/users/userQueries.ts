@@ -23,10 +23,20 @@ const getUserQuery = memoizeQuery((db) =>
     .prepare('get_user'),
 );
 
-export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
-  const [row] = await getUserQuery(db).execute({ userId });
+/** An account can be deleted after its request was authenticated. */
+function getExistingUser([row]: UserRow[], userId: string): UserRow {
   if (!row) throw new DomainError('unauthenticated', `userId (${userId}) no longer exists`);
   return row;
+}
+
+export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
+  return getExistingUser(await getUserQuery(db).execute({ userId }), userId);
+}
+
+/** Serializes the transaction with the other writes to the account, its deletion included. */
+export async function lockUser(db: Database, userId: string): Promise<UserRow> {
+  const rows = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return getExistingUser(rows, userId);
 }
 
 export async function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
@@ -55,5 +65,5 @@ export async function updateUser(
     .set({ ...changes, userSequence: sql`${users.userSequence} + 1` })
     .where(eq(users.id, userId))
     .returning();
-  return getOnlyRow(rows);
+  return getExistingUser(rows, userId);
 }
