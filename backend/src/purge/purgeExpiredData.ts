@@ -50,6 +50,22 @@ async function purgeGroups(db: Database, deletedBefore: string): Promise<void> {
   }
 }
 
+/** Skips locked rows: a write can hold one expired row and wait for another, which would deadlock. */
+async function purgeSignInRecords(db: Database, now: Date): Promise<void> {
+  for (const { table, key } of [
+    { table: sessions, key: sessions.id },
+    { table: signInCodes, key: signInCodes.email },
+    { table: attemptCounters, key: attemptCounters.key },
+  ]) {
+    const expiredKeys = db
+      .select({ key })
+      .from(table)
+      .where(lt(table.expiresAt, now.toISOString()))
+      .for('update', { skipLocked: true });
+    await db.delete(table).where(inArray(key, expiredKeys));
+  }
+}
+
 /** The payload of an undeliverable email holds an address, and an invite code or a support message. */
 async function purgeFailedJobs({ pool }: Dependencies): Promise<void> {
   const workerUtils = await makeWorkerUtils({ pgPool: pool });
@@ -77,8 +93,6 @@ export async function purgeExpiredData(dependencies: Dependencies, now: Date): P
     await db.transaction((transaction) => purgeGroupExpenses(transaction, groupId, deletedBefore));
   }
 
-  for (const table of [sessions, signInCodes, attemptCounters]) {
-    await db.delete(table).where(lt(table.expiresAt, now.toISOString()));
-  }
+  await purgeSignInRecords(db, now);
   await purgeFailedJobs(dependencies);
 }
