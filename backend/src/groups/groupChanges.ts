@@ -5,7 +5,8 @@ import { splitAmount } from '@tallygrove/core/expenses/splitAmount';
 import { recordActivity } from '../activity/recordActivity.ts';
 import { invalidateInvitationLists, listInvitedEmails } from '../invitations/groupInvitations.ts';
 import { skipElapsedGroupPeriods } from '../recurring/scheduleSeries.ts';
-import { assertCreatorRights, type GroupWrite, updateGroup } from './lockGroup.ts';
+import { assertCreatorRights } from './groupPermissions.ts';
+import { type GroupWrite, updateGroup } from './lockGroup.ts';
 import { getPerson, updatePerson } from './personQueries.ts';
 
 export async function updateGroupSettings(

@@ -1,6 +1,5 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
 import { DomainError } from '@tallygrove/core/errors';
-import { hasCreatorRights } from '@tallygrove/core/groups/groupRoles';
 import { eq } from 'drizzle-orm';
 import type { Write } from '../sync/runWrite.ts';
 import { assertGroupMember, createGroupNotFoundError, getMember } from './assertGroupMember.ts';
@@ -118,15 +117,4 @@ export async function reserveSequences(write: GroupWrite, count: number): Promis
 export function getActorUserId({ actor }: GroupWrite): string {
   if (!actor.userId) throw new Error(`actor personId (${actor.id}) must have a userId`);
   return actor.userId;
-}
-
-export function assertNotPrivatePair({ group }: GroupWrite): void {
-  if (group.isPrivatePair)
-    throw new DomainError('invalid_request', `groupId (${group.id}) must not be a private pair`);
-}
-
-export function assertCreatorRights({ group, actor }: GroupWrite): void {
-  if (!hasCreatorRights(group, actor.id)) {
-    throw new DomainError('creator_required', `personId (${actor.id}) is not the group's creator`);
-  }
 }

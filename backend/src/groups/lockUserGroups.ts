@@ -1,3 +1,4 @@
+import { DomainError } from '@tallygrove/core/errors';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -21,9 +22,14 @@ async function listGroupIds(db: Database, userId: string): Promise<string[]> {
   return rows.map(({ groupId }) => groupId);
 }
 
+function isGroupListOutdated(error: unknown): boolean {
+  const isGroupPurged = error instanceof DomainError && error.code === 'group_not_found';
+  return isGroupPurged || error instanceof ConcurrentJoinError;
+}
+
 /**
- * Runs a write that locks all of a user's groups and then the user. A group that the user joins in
- * between cannot be locked without breaking the lock order, so the write starts again.
+ * Runs a write that lists a user's groups, locks them and then locks the user. It starts again when
+ * the list changes in between, because locking another group last would break the lock order.
  */
 export async function runAccountWrite<Result>(
   dependencies: Dependencies,
@@ -33,8 +39,7 @@ export async function runAccountWrite<Result>(
     try {
       return await runWrite(dependencies, applyWrite);
     } catch (error) {
-      if (!(error instanceof ConcurrentJoinError) || attemptCount === MAX_ATTEMPT_COUNT)
-        throw error;
+      if (!isGroupListOutdated(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

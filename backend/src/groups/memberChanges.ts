@@ -12,13 +12,8 @@ import { recurringSeries, seriesColumns } from '../recurring/tables.ts';
 import { getUserRow } from '../users/userQueries.ts';
 import { activateMember } from './activateMember.ts';
 import { findDepartedUserId } from './departures.ts';
-import {
-  assertCreatorRights,
-  assertNotPrivatePair,
-  getActorUserId,
-  type GroupWrite,
-  updateGroup,
-} from './lockGroup.ts';
+import { assertCreatorRights, assertNotPrivatePair } from './groupPermissions.ts';
+import { getActorUserId, type GroupWrite, updateGroup } from './lockGroup.ts';
 import { areFriends } from './memberships.ts';
 import {
   assertBelowMemberLimit,

@@ -99,18 +99,31 @@ describe('creator rights', () => {
 });
 
 describe('adding by userId', () => {
-  it('refuses a user who shares only a deleted group', async () => {
+  it('adds a placeholder for a user who shares only a deleted group', async () => {
     const { ana, ben, groupId } = await createFlat();
     const trip = await ana.createGroup();
     await ana.mutate({ type: 'deleteGroup', groupId });
+    const person = createNewPerson({ name: 'Benny', userId: ben.user.id });
 
-    const { data } = await ana.sendMutation({
+    await ana.mutate({ type: 'addPerson', groupId: trip.groupId, person });
+
+    expect(await fetchPerson(ana, trip.groupId, person.id)).toMatchObject({
+      name: 'Benny',
+      userId: null,
+    });
+  });
+
+  it('gives a user who is not a friend no membership', async () => {
+    const { ana, groupId } = await createFlat();
+    const otherUser = await server.createUser();
+
+    await ana.mutate({
       type: 'addPerson',
-      groupId: trip.groupId,
-      person: createNewPerson({ userId: ben.user.id }),
+      groupId,
+      person: createNewPerson({ userId: otherUser.user.id }),
     });
 
-    expect(data.code).toBe('not_found');
+    expect((await otherUser.fetchState()).groups.size).toBe(0);
   });
 });
 

@@ -6,7 +6,8 @@ import {
   INVITE_CODE_LENGTH,
 } from '@tallygrove/core/groups/inviteCode';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { assertCreatorRights, assertNotPrivatePair, type GroupWrite } from '../groups/lockGroup.ts';
+import { assertCreatorRights, assertNotPrivatePair } from '../groups/groupPermissions.ts';
+import type { GroupWrite } from '../groups/lockGroup.ts';
 import { getActivePlaceholder } from '../groups/personQueries.ts';
 import { type InviteCodeRow, inviteCodes } from './tables.ts';
 

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { detachUserFromGroups } from '../groups/detachUserFromGroups.ts';
 import { lockGroupAsCreator } from '../groups/lockGroup.ts';
+import { groups } from '../groups/tables.ts';
 import { sendDuringWrite } from '../groups/testing/sendDuringWrite.ts';
 import { joinGroup } from '../invitations/joinGroup.ts';
 import { users } from './tables.ts';
@@ -69,9 +70,9 @@ describe("during the user's account deletion", () => {
     expect(status).toBe(401);
   });
 
-  it('adding them as a friend returns not_found', async () => {
-    const { data } = await sendDuringWrite(dependencies, applyDeletion, requestFriendAddition);
-    expect(data.code).toBe('not_found');
+  it('adding them as a friend creates a placeholder', async () => {
+    await sendDuringWrite(dependencies, applyDeletion, requestFriendAddition);
+    expect(await fetchSecondPerson()).toMatchObject({ userId: null });
   });
 });
 
@@ -79,6 +80,14 @@ it('gives a friend who is added during their profile edit the new name', async (
   const applyRename = (write) => updateUser(write, ben.user.id, { name: 'Benji' });
   await sendDuringWrite(dependencies, applyRename, requestFriendAddition);
   expect(await fetchSecondPerson()).toMatchObject({ name: 'Benji' });
+});
+
+it("edits a profile during the purge of one of the user's groups", async () => {
+  const applyPurge = (write) => write.db.delete(groups).where(eq(groups.id, groupId));
+  const { data } = await sendDuringWrite(dependencies, applyPurge, () =>
+    ana.http.patch('/me', { name: 'Anita' }),
+  );
+  expect(data.name).toBe('Anita');
 });
 
 it('refuses the old password during a password change', async () => {

@@ -57,7 +57,10 @@ export const newPersonSchema = z.object({
   id: idSchema,
   name: nameSchema,
   contactId: idSchema,
-  userId: idSchema.nullable().default(null).describe('Adds an existing friend directly.'),
+  userId: idSchema
+    .nullable()
+    .default(null)
+    .describe('Adds a friend directly. Any other user becomes a placeholder.'),
   email: emailSchema
     .nullable()
     .default(null)
