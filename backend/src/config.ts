@@ -35,7 +35,7 @@ export type Config = z.infer<typeof environmentSchema>;
 export class ConfigError extends Error {}
 
 /** Validates environment variables. An empty variable counts as unset. */
-export function parseEnvironment<Schema extends z.ZodType>(
+function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.infer<Schema> {
@@ -50,6 +50,15 @@ export function parseEnvironment<Schema extends z.ZodType>(
     ({ path, message }) => `  ${path.join('.')}: ${message}`,
   );
   throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+}
+
+/** Parses the variables of an optional integration. Returns null when none of them is set. */
+export function parseOptionalEnvironment<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.infer<Schema> | null {
+  const hasVariable = Object.keys(schema.shape).some((name) => environment[name]);
+  return hasVariable ? parseEnvironment(schema, environment) : null;
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -3,13 +3,12 @@ import { readFileSync } from 'node:fs';
 import type { Store } from '@tallygrove/core/api/billingSchemas';
 import { DomainError } from '@tallygrove/core/errors';
 import { z } from 'zod';
-import { ConfigError, parseEnvironment } from '../config.ts';
+import { ConfigError, httpUrlSchema, parseOptionalEnvironment } from '../config.ts';
 import { createAppStoreVerifier } from './createAppStoreVerifier.ts';
 import { createGooglePlayClient, type ServiceAccount } from './createGooglePlayClient.ts';
 import { createGooglePlayVerifier } from './createGooglePlayVerifier.ts';
 import type { PurchaseVerifier, VerifyReceipt } from './purchaseVerifier.ts';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const productIdsSchema = z
   .string()
   .regex(/^[\w.-]+(, *[\w.-]+)*$/, 'must be product ids separated by commas')
@@ -61,13 +60,9 @@ function readCredentialFile<Credential>(
   }
 }
 
-function hasAnyVariable(schema: z.ZodObject, environment: NodeJS.ProcessEnv): boolean {
-  return Object.keys(schema.shape).some((name) => environment[name]);
-}
-
 function readAppStoreVerifier(environment: NodeJS.ProcessEnv): VerifyReceipt | null {
-  if (!hasAnyVariable(appStoreSchema, environment)) return null;
-  const config = parseEnvironment(appStoreSchema, environment);
+  const config = parseOptionalEnvironment(appStoreSchema, environment);
+  if (!config) return null;
   return createAppStoreVerifier({
     rootCertificate: readCredentialFile(
       config.APP_STORE_ROOT_CERTIFICATE_FILE,
@@ -83,8 +78,8 @@ function readAppStoreVerifier(environment: NodeJS.ProcessEnv): VerifyReceipt | n
 }
 
 function readGooglePlayVerifier(environment: NodeJS.ProcessEnv): VerifyReceipt | null {
-  if (!hasAnyVariable(googlePlaySchema, environment)) return null;
-  const config = parseEnvironment(googlePlaySchema, environment);
+  const config = parseOptionalEnvironment(googlePlaySchema, environment);
+  if (!config) return null;
   const client = createGooglePlayClient({
     apiUrl: config.GOOGLE_PLAY_API_URL,
     packageName: config.GOOGLE_PLAY_PACKAGE_NAME,

@@ -1,5 +1,6 @@
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
+import { httpUrlSchema } from '../config.ts';
 import { postSignedJson } from '../http/postSignedJson.ts';
 
 export interface CheckoutRequest {
@@ -25,7 +26,7 @@ export interface PaymentProvider {
   verifyCallback(rawBody: string, headers: Record<string, string>): unknown;
 }
 
-const checkoutResponseSchema = z.object({ checkoutUrl: z.url({ protocol: /^https?$/ }) });
+const checkoutResponseSchema = z.object({ checkoutUrl: httpUrlSchema });
 
 /** A provider that signs requests and callbacks as Standard Webhooks with a shared `secret`. */
 export function createHostedCheckoutProvider(checkoutUrl: string, secret: string): PaymentProvider {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { httpUrlSchema, parseEnvironment, webhookSecretSchema } from '../config.ts';
+import { httpUrlSchema, parseOptionalEnvironment, webhookSecretSchema } from '../config.ts';
 import { createHostedCheckoutProvider, type PaymentProvider } from './paymentProvider.ts';
 
 const environmentSchema = z.object({
@@ -9,7 +9,7 @@ const environmentSchema = z.object({
 
 /** Returns null when neither variable is set. Throws a ConfigError when one is missing or invalid. */
 export function readPaymentProvider(environment: NodeJS.ProcessEnv): PaymentProvider | null {
-  if (!environment.CHECKOUT_URL && !environment.CHECKOUT_SECRET) return null;
-  const config = parseEnvironment(environmentSchema, environment);
+  const config = parseOptionalEnvironment(environmentSchema, environment);
+  if (!config) return null;
   return createHostedCheckoutProvider(config.CHECKOUT_URL, config.CHECKOUT_SECRET);
 }

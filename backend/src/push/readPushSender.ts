@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { httpUrlSchema, parseEnvironment, webhookSecretSchema } from '../config.ts';
+import { httpUrlSchema, parseOptionalEnvironment, webhookSecretSchema } from '../config.ts';
 import type { Database } from '../db/database.ts';
 import { createGatewayPushSender } from './createGatewayPushSender.ts';
 import type { PushSender } from './pushSender.ts';
@@ -11,7 +11,7 @@ const environmentSchema = z.object({
 
 /** Returns null when neither variable is set. Throws a ConfigError when one is missing or invalid. */
 export function readPushSender(environment: NodeJS.ProcessEnv, db: Database): PushSender | null {
-  if (!environment.PUSH_GATEWAY_URL && !environment.PUSH_GATEWAY_SECRET) return null;
-  const config = parseEnvironment(environmentSchema, environment);
+  const config = parseOptionalEnvironment(environmentSchema, environment);
+  if (!config) return null;
   return createGatewayPushSender(db, config.PUSH_GATEWAY_URL, config.PUSH_GATEWAY_SECRET);
 }
