@@ -20,8 +20,8 @@ import { registerApiRoutes } from './registerApiRoutes.ts';
 
 /** The time to receive a whole request, long enough for an upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 300_000;
-/** A sync page compresses about twice as fast as at the default level, and is little larger. */
-const GZIP_LEVEL = 3;
+/** A sync page compresses over twice as fast as at the default level, and is little larger. */
+const GZIP_LEVEL = 2;
 
 export async function buildApp(dependencies: Dependencies): Promise<App> {
   const { settings } = dependencies;

@@ -18,10 +18,11 @@ export interface ServerProcess {
 export async function startServerProcess(
   databaseUrl: string,
   environment: Record<string, string> = {},
+  nodeArguments = ['--import', 'tsx', MAIN_PATH],
 ): Promise<ServerProcess> {
   const port = await getFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+  const child = spawn(process.execPath, nodeArguments, {
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,

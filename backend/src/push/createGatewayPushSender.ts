@@ -2,11 +2,23 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sessions } from '../auth/tables.ts';
 import type { Database } from '../db/database.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { postSignedJson } from '../http/postSignedJson.ts';
 import type { PushSender } from './pushSender.ts';
 import { deviceTokens } from './tables.ts';
 
 const gatewayResponseSchema = z.object({ invalidTokens: z.array(z.string()).default([]) });
+
+const getDevicesQuery = memoizeQuery((db) =>
+  db
+    .select({ token: deviceTokens.token, platform: deviceTokens.platform })
+    .from(deviceTokens)
+    .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
+    .where(
+      and(eq(deviceTokens.userId, sql.placeholder('userId')), gt(sessions.expiresAt, sql`now()`)),
+    )
+    .prepare('list_user_devices'),
+);
 
 /** A gateway may answer with JSON that lists the tokens of devices that no longer have the app. */
 async function readInvalidTokens(response: Response): Promise<string[]> {
@@ -45,12 +57,7 @@ export function createGatewayPushSender(
     },
 
     async send(userId, { id, title, body, path }) {
-      const isUserToken = eq(deviceTokens.userId, userId);
-      const devices = await db
-        .select({ token: deviceTokens.token, platform: deviceTokens.platform })
-        .from(deviceTokens)
-        .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
-        .where(and(isUserToken, gt(sessions.expiresAt, sql`now()`)));
+      const devices = await getDevicesQuery(db).execute({ userId });
       if (devices.length === 0) return;
 
       const payload = { devices, title, body, data: { path } };
@@ -60,7 +67,7 @@ export function createGatewayPushSender(
       if (invalidTokens.length === 0) return;
       await db
         .delete(deviceTokens)
-        .where(and(isUserToken, inArray(deviceTokens.token, invalidTokens)));
+        .where(and(eq(deviceTokens.userId, userId), inArray(deviceTokens.token, invalidTokens)));
     },
   };
 }
