@@ -15,7 +15,7 @@ export interface SavedWrite {
 }
 
 /** A revision or comment that the server stored. */
-export interface ServerRecord {
+interface ServerRecord {
   id: string;
   key: string;
   /** For an edit, the marker of the version that it replaced. */

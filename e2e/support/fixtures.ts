@@ -6,7 +6,7 @@ import { readSignInCode } from '@tallygrove/dev/testing/testControl';
 import type { TestUser } from '@tallygrove/dev/testing/testUser';
 import { t } from './translate.ts';
 
-export const WEB_DIRECTORY =
+const WEB_DIRECTORY =
   process.env.WEB_DIRECTORY ?? path.join(import.meta.dirname, '../../dev/dist/web');
 
 interface Fixtures {

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.ts';
 import { emailSchema, languageSchema } from './primitiveSchemas.ts';
 import { userSchema } from './userSchemas.ts';
 
-export const signInCodeSchema = z.string().regex(/^\d{6}$/);
+const signInCodeSchema = z.string().regex(/^\d{6}$/);
 
 const signInRequestSchema = z.object({
   email: emailSchema,

@@ -107,7 +107,6 @@ export const commentSchema = z.object({
   creationSequence: z.int(),
   createdAt: timestampSchema,
 });
-export type Comment = z.infer<typeof commentSchema>;
 
 const expenseRevisionSchema = z.object({
   id: idSchema,

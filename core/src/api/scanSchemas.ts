@@ -6,7 +6,6 @@ const scannedItemSchema = z.object({
   name: createTextSchema(0, LIMITS.receiptItemNameLength),
   amountMinor: amountMinorSchema.describe('The line total. A discount is negative.'),
 });
-export type ScannedItem = z.infer<typeof scannedItemSchema>;
 
 export const receiptScanSchema = z.object({
   items: z

@@ -17,7 +17,7 @@ const VALUE_FIELDS = [
 ] as const;
 
 /** `amount` stands for `amountMinor` and `currency` together. */
-export type ValueField = (typeof VALUE_FIELDS)[number];
+type ValueField = (typeof VALUE_FIELDS)[number];
 
 export interface PersonChange {
   field: 'paid' | 'owed';

@@ -1,12 +1,9 @@
 import type { DecimalMark } from './getDecimalMark.ts';
 
 /** An exact non-negative number. */
-export interface Fraction {
+export interface ParsedDecimal {
   numerator: bigint;
   denominator: bigint;
-}
-
-export interface ParsedDecimal extends Fraction {
   /** True for text such as `1,500` in English, which was read as 1500 but could mean 1.5. */
   isAmbiguous: boolean;
 }

@@ -24,7 +24,7 @@ export interface RouteRequest {
   contentType?: string;
 }
 
-export interface RouteCase {
+interface RouteCase {
   access: Access;
   requiresPro?: true;
   /** Arranges what the route needs, and returns a request that succeeds for an authorized caller. */

@@ -1,5 +1,5 @@
 /** One way to read a printed amount. */
-export interface AmountCandidate {
+interface AmountCandidate {
   /** The digits as an integer, in units of the last printed decimal. */
   value: number;
   /** False when the digits are an amount only if a separator was misread. */
