@@ -1,9 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { throwStorageError } from '../sync/StorageError';
 import type { GeneratedFile, RemoteFile } from './fileTypes';
 import { throwDownloadError } from './throwDownloadError';
 import { yieldToEventLoop } from './yieldToEventLoop';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+/** The file outlives the share sheet, because the receiving app can read it later. */
+function prepareExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
 
 /** Writes bytes, so that no native string conversion can drop a leading byte-order mark. */
 function writeText(file: File, text: string, append: boolean): void {
@@ -14,9 +23,8 @@ function writeText(file: File, text: string, append: boolean): void {
   }
 }
 
-/** The file stays in the cache directory, because the receiving app can read it later. */
 export async function shareGeneratedFile({ name, type, chunks }: GeneratedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const file = prepareExportFile(name);
   let isStarted = false;
   for (const chunk of chunks) {
     writeText(file, chunk, isStarted);
@@ -28,7 +36,12 @@ export async function shareGeneratedFile({ name, type, chunks }: GeneratedFile):
 
 /** Downloads straight to disk, so the file's size does not affect the app's memory. */
 export async function shareRemoteFile({ name, type, url, headers }: RemoteFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const file = prepareExportFile(name);
   await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(throwDownloadError);
   await shareAsync(file.uri, { ...type, dialogTitle: name });
+}
+
+export async function deleteSharedFiles(): Promise<void> {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }

@@ -32,3 +32,6 @@ export async function shareRemoteFile(file: RemoteFile): Promise<void> {
   const blob = await fetchBlob(file).catch(throwDownloadError);
   saveBlob(blob, file.name);
 }
+
+/** A download belongs to the user, and the web app keeps no copy. */
+export async function deleteSharedFiles(): Promise<void> {}
