@@ -30,7 +30,6 @@ import type { Write } from '../sync/runWrite.ts';
 import { getExpense } from './getExpense.ts';
 import { buildRevisionRow } from './revisions.ts';
 import { buildNewExpense, insertExpense, saveExpenseVersion } from './saveExpense.ts';
-import { expenseRevisions } from './tables.ts';
 
 /** The new version, or the version conflict. */
 type VersionedResult = MutationResult | DomainError;
@@ -82,7 +81,7 @@ export async function updateExpense(
   if (conflict) {
     assertValidContent(edited);
     assertPeopleInGroup(getParticipantIds(edited), write.people);
-    await write.db.insert(expenseRevisions).values({
+    write.deferredRows.revisions.push({
       ...buildRevisionRow(write, edited, 'edited'),
       isApplied: false,
     });

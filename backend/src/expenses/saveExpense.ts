@@ -5,9 +5,9 @@ import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
 import { and, eq } from 'drizzle-orm';
 import { type GroupWrite, updateGroup } from '../groups/lockGroup.ts';
 import { attachReceipt } from '../images/attachReceipt.ts';
-import { insertExpenseRows } from './insertExpenseRows.ts';
+import { insertExpenseRow } from './insertExpenseRow.ts';
 import { buildRevisionRow } from './revisions.ts';
-import { expenseRevisions, expenses } from './tables.ts';
+import { expenses } from './tables.ts';
 
 function getAbsoluteMinor({ deletedAt, amountMinor }: Expense): number {
   return deletedAt ? 0 : Math.abs(amountMinor);
@@ -59,12 +59,10 @@ export async function insertExpense(
 ): Promise<void> {
   assertValidChange(null, expense, write.people);
   const absoluteTotalMinor = calculateAbsoluteTotal(write, getAbsoluteMinor(expense));
-  await insertExpenseRows(write.db, {
-    expense: { ...expense, occurrenceIndex, changeSequence: write.group.changeSequence },
-    revision: buildRevisionRow(write, expense, 'created'),
-    absoluteTotalMinor,
-  });
+  const row = { ...expense, occurrenceIndex, changeSequence: write.group.changeSequence };
+  await insertExpenseRow(write.db, row, absoluteTotalMinor);
   write.group = { ...write.group, absoluteTotalMinor };
+  write.deferredRows.revisions.push(buildRevisionRow(write, expense, 'created'));
   await attachReceipt(write, expense);
 }
 
@@ -82,7 +80,7 @@ export async function saveExpenseVersion(
     .update(expenses)
     .set({ ...expense, changeSequence: write.group.changeSequence })
     .where(and(eq(expenses.groupId, expense.groupId), eq(expenses.id, expense.id)));
-  await write.db.insert(expenseRevisions).values(buildRevisionRow(write, expense, action));
+  write.deferredRows.revisions.push(buildRevisionRow(write, expense, action));
   if (expense.receiptUrl !== previous.receiptUrl) await attachReceipt(write, expense);
   return expense;
 }

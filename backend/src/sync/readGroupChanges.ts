@@ -19,7 +19,6 @@ const getChangeQueries = memoizeQuery((db) => ({
     .select({ json: formatRowAsJson(expenseColumns) })
     .from(expenses)
     .where(matchSequenceRange(expenses))
-    .orderBy(expenses.changeSequence)
     .prepare('list_changed_expenses'),
   comments: db
     .select(commentColumns)

@@ -22,7 +22,7 @@ export async function runWrite<Result>(
 ): Promise<Result> {
   const changedUserIds = new Set<string>();
   const result = await runTransaction(db, async (transaction) => {
-    const deferredRows: DeferredRows = { events: [], outcomes: [] };
+    const deferredRows: DeferredRows = { revisions: [], events: [], outcomes: [] };
     const writeResult = await applyWrite({
       db: transaction,
       now: new Date().toISOString(),
