@@ -5,9 +5,12 @@ import { startTestServer } from '@tallygrove/dev/testing/startTestServer';
 import type { TestGroup, TestUser } from '@tallygrove/dev/testing/testUser';
 import { eq } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+import type { Database } from '../db/database.ts';
 import { getOnlyRow } from '../db/getOnlyRow.ts';
+import { runTransaction } from '../db/runTransaction.ts';
 import { expenses } from '../expenses/tables.ts';
+import { memberships } from '../groups/tables.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -43,6 +46,19 @@ function editFirstVersion(
     seriesScope: 'single',
     timeZone: 'UTC',
   });
+}
+
+function resetReadPositions(db: Database, { groupId }: TestGroup) {
+  return db
+    .update(memberships)
+    .set({ lastReadSequence: 0 })
+    .where(eq(memberships.groupId, groupId));
+}
+
+function waitForBlockedQuery() {
+  const query =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  return vi.waitUntil(async () => (await server.dependencies.pool.query(query)).rowCount, 60_000);
 }
 
 describe('GET /activity', () => {
@@ -181,6 +197,31 @@ describe('unread marks', () => {
     await ben.http.post('/activity/read', { positions: [{ groupId, changeSequence: 1 }] });
 
     expect(await fetchUnreadCount(ben)).toBe(0);
+  });
+
+  it('locks memberships in group order, whatever the order of positions', async () => {
+    const { ana, ben, group: firstGroup } = await createSharedGroup();
+    const secondGroup = await ana.createGroup({ members: [ben] });
+    // The update moves the first group's rows to the end of the table.
+    await resetReadPositions(server.dependencies.db, firstGroup);
+    const positions = [secondGroup, firstGroup].map(({ groupId }) => ({
+      groupId,
+      changeSequence: 1000,
+    }));
+
+    const { pendingResponse } = await runTransaction(
+      server.dependencies.db,
+      async (transaction) => {
+        await resetReadPositions(transaction, firstGroup);
+        const result = { pendingResponse: ben.http.post('/activity/read', { positions }) };
+        await waitForBlockedQuery();
+        // This deadlocks if the blocked request holds the second group's row.
+        await resetReadPositions(transaction, secondGroup);
+        return result;
+      },
+    );
+
+    expect((await pendingResponse).status).toBe(200);
   });
 
   it('marks all events read for the caller only', async () => {

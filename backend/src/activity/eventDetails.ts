@@ -4,6 +4,7 @@ import type { ExpenseContent } from '@tallygrove/core/api/expenseSchemas';
 import { and, desc, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { comments } from '../comments/tables.ts';
 import type { Database } from '../db/database.ts';
+import { memoizeQuery } from '../db/memoizeQuery.ts';
 import { expenseRevisions } from '../expenses/tables.ts';
 import { recurringSeries } from '../recurring/tables.ts';
 import { type ActivityEventRow, activityEvents } from './tables.ts';
@@ -31,9 +32,7 @@ interface EventDetails {
   series: EventSubject | null;
 }
 
-/** Reads events, newest first, each with its comment, its series or its expense as it was then. */
-export async function listEventDetails(db: Database, keys: EventKey[]): Promise<EventDetails[]> {
-  if (keys.length === 0) return [];
+const getDetailsQuery = memoizeQuery((db) => {
   const { id, groupId, targetId, targetVersion, createdAt } = activityEvents;
 
   // A comment has no targetVersion, so its revision is selected by time. Version 1 always qualifies,
@@ -57,6 +56,8 @@ export async function listEventDetails(db: Database, keys: EventKey[]): Promise<
     .orderBy(desc(expenseRevisions.version))
     .limit(1)
     .as('revision');
+  const keys = sql`select * from unnest(
+    ${sql.placeholder('groupIds')}::uuid[], ${sql.placeholder('eventIds')}::uuid[])`;
 
   return db
     .select({
@@ -72,8 +73,17 @@ export async function listEventDetails(db: Database, keys: EventKey[]): Promise<
       and(eq(recurringSeries.groupId, groupId), eq(recurringSeries.id, targetId)),
     )
     .leftJoinLateral(revision, sql`true`)
-    .where(or(...keys.map((key) => and(eq(groupId, key.groupId), eq(id, key.eventId)))))
-    .orderBy(desc(id));
+    .where(sql`(${groupId}, ${id}) in (${keys})`)
+    .orderBy(desc(id))
+    .prepare('list_event_details');
+});
+
+/** Reads events, newest first, each with its comment, its series or its expense as it was then. */
+export function listEventDetails(db: Database, keys: EventKey[]): Promise<EventDetails[]> {
+  return getDetailsQuery(db).execute({
+    groupIds: keys.map(({ groupId }) => groupId),
+    eventIds: keys.map(({ eventId }) => eventId),
+  });
 }
 
 export function toActivityItem(
