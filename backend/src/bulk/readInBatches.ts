@@ -35,10 +35,9 @@ export async function* fetchDriverRows(
   await snapshot.execute(sql`declare batch_cursor no scroll cursor for ${query}`);
   const fetchStatement = sql.raw(`fetch ${batchRowCount} from batch_cursor`);
   while (true) {
-    const { rows } = await snapshot.execute(fetchStatement);
+    const [{ rows }] = await Promise.all([snapshot.execute(fetchStatement), pauseBetweenBatches()]);
     if (rows.length === 0) break;
     yield rows;
-    await pauseBetweenBatches();
   }
   await snapshot.execute(sql`close batch_cursor`);
 }

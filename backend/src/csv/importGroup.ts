@@ -36,13 +36,13 @@ async function createImportedGroup(
   return { groupWrite, personIds: members.map(({ id }) => id) };
 }
 
-async function insertRows(
+function buildExpenseRows(
   write: GroupWrite,
   rows: CsvRow[],
   personIds: string[],
   firstSequence: number,
-): Promise<void> {
-  const expenseRows = rows.map((row, rowIndex) => {
+): (typeof expenses.$inferInsert)[] {
+  return rows.map((row, rowIndex) => {
     const content = buildImportedContent(row, personIds, write.actor.id);
     assertValidContent(content);
     return {
@@ -51,7 +51,6 @@ async function insertRows(
       changeSequence: firstSequence + rowIndex,
     };
   });
-  await insertBatch(write.db, expenses, expenseRows);
 }
 
 /** Creates a group with one expense and revision for each row, and one activity event. */
@@ -69,8 +68,8 @@ export async function importGroup(
   const batchRowCount = Math.ceil(getBatchRowCount(personIds.length) / 2);
   for (let startIndex = 0; startIndex < rows.length; startIndex += batchRowCount) {
     const batch = rows.slice(startIndex, startIndex + batchRowCount);
-    await insertRows(groupWrite, batch, personIds, firstSequence + startIndex);
-    await pauseBetweenBatches();
+    const expenseRows = buildExpenseRows(groupWrite, batch, personIds, firstSequence + startIndex);
+    await Promise.all([insertBatch(write.db, expenses, expenseRows), pauseBetweenBatches()]);
   }
   await insertFirstRevisions(groupWrite);
   await recordActivity(groupWrite, 'group_imported', header.groupId);
