@@ -10,11 +10,12 @@ function normalizeDescription(description: string): string {
 
 /** Maps each description to its latest category. `expenses` must be in creation order. */
 export function indexCategories(expenses: readonly Expense[]): CategoryIndex {
-  return new Map(
-    expenses
-      .filter((expense) => isSpending(expense) && expense.categoryId !== 'other')
-      .map(({ description, categoryId }) => [normalizeDescription(description), categoryId]),
-  );
+  const index: CategoryIndex = new Map();
+  for (const expense of expenses) {
+    if (isSpending(expense) && expense.categoryId !== 'other')
+      index.set(normalizeDescription(expense.description), expense.categoryId);
+  }
+  return index;
 }
 
 /** Returns the category from the first index that has `description`, ignoring case and spacing. */

@@ -11,11 +11,14 @@ export type { CurrencyPlan } from './repaymentTypes.ts';
 /**
  * Returns a plan for each unsettled currency, ordered by currency code. Paying all or part of a
  * transfer leaves the others unchanged, unless a shorter plan appears. `expenses` is in
- * `creationSequence` order, with unsent ones last.
+ * `creationSequence` order, with unsent ones last. A caller that has their balances can pass them.
  */
-export function planGroupRepayments(expenses: readonly Expense[]): CurrencyPlan[] {
+export function planGroupRepayments(
+  expenses: readonly Expense[],
+  balancesByCurrency = calculateBalances(expenses),
+): CurrencyPlan[] {
   const paymentsByCurrency = listTrailingPayments(expenses);
-  return [...calculateBalances(expenses)]
+  return [...balancesByCurrency]
     .filter(([, balances]) => listOpenBalances(balances).length > 0)
     .map(([currency, balances]) => ({
       currency,

@@ -65,6 +65,9 @@ export function createTextIndex(texts: readonly string[]): TextIndex {
   function findWords(term: string): string[] {
     const exactWords = words.filter((word) => word.includes(term));
     if (term.length < MIN_FUZZY_TERM_LENGTH || hasDigit(term)) return exactWords;
+    const oneTypoScore = 1 / term.length;
+    if (exactWords.length > 0 && oneTypoScore > MAX_SCORE_ABOVE_BEST) return exactWords;
+
     const results = fuse.search(term);
     const bestScore = exactWords.length > 0 ? 0 : (results[0]?.score ?? 0);
     const closeResults = results.filter(

@@ -16,19 +16,22 @@ function indexByGroupId(entries: QueueEntry[]): Map<string, QueueEntry[]> {
   const entriesByGroupId = new Map<string, QueueEntry[]>();
   for (const entry of entries) {
     for (const groupId of getMutationGroupIds(entry.mutation)) {
-      entriesByGroupId.set(groupId, [...(entriesByGroupId.get(groupId) ?? []), entry]);
+      const groupEntries = entriesByGroupId.get(groupId) ?? [];
+      groupEntries.push(entry);
+      entriesByGroupId.set(groupId, groupEntries);
     }
   }
   return entriesByGroupId;
 }
 
-function buildGroupView(
-  confirmedData: GroupData | undefined,
+/** `base` is a group's confirmed rows, or a view with the entries that precede `entries`. */
+function applyEntries(
+  base: (GroupData & Partial<GroupView>) | undefined,
   entries: QueueEntry[],
   user: User,
 ): GroupView | undefined {
-  let data = confirmedData;
-  const syncStates = new Map<string, SyncState>();
+  let data: GroupData | undefined = base;
+  const syncStates = new Map(base?.syncStates);
   for (const entry of entries) {
     const { mutation, createdAt, acceptedVersion } = entry;
     if (!isRefused(entry))
@@ -47,25 +50,36 @@ function buildGroupView(
   };
 }
 
-/** Builds the views for new state. A group whose rows and entries are unchanged keeps its view. */
+/**
+ * Builds the views for new state. A group whose rows and entries are unchanged keeps its view.
+ * Applying an entry reads every expense, so entries appended to the queue are applied to that view.
+ */
 export function buildGroupViews(
   previous: AppState,
   confirmed: ConfirmedState,
   entries: QueueEntry[],
 ): Map<string, GroupView> {
-  const previousEntries = indexByGroupId(previous.queue.entries);
-  const currentEntries = indexByGroupId(entries);
-  const views = new Map<string, GroupView>();
+  const { user } = confirmed.account;
+  const previousEntriesByGroupId = indexByGroupId(previous.queue.entries);
+  const entriesByGroupId = indexByGroupId(entries);
 
-  for (const groupId of new Set([...confirmed.groups.keys(), ...currentEntries.keys()])) {
+  function buildView(groupId: string): GroupView | undefined {
     const data = confirmed.groups.get(groupId);
-    const groupEntries = currentEntries.get(groupId);
-    const isUnchanged =
+    const groupEntries = entriesByGroupId.get(groupId) ?? [];
+    const appliedEntries = previousEntriesByGroupId.get(groupId) ?? [];
+    const isPreviousViewValid =
       data === previous.confirmed.groups.get(groupId) &&
-      shallow(groupEntries, previousEntries.get(groupId));
-    const view = isUnchanged
-      ? previous.groups.get(groupId)
-      : buildGroupView(data, groupEntries ?? [], confirmed.account.user);
+      appliedEntries.every((entry, index) => entry === groupEntries[index]);
+    if (!isPreviousViewValid) return applyEntries(data, groupEntries, user);
+
+    const previousView = previous.groups.get(groupId);
+    const newEntries = groupEntries.slice(appliedEntries.length);
+    return newEntries.length > 0 ? applyEntries(previousView, newEntries, user) : previousView;
+  }
+
+  const views = new Map<string, GroupView>();
+  for (const groupId of new Set([...confirmed.groups.keys(), ...entriesByGroupId.keys()])) {
+    const view = buildView(groupId);
     if (view) views.set(groupId, view);
   }
   return shallow(views, previous.groups) ? previous.groups : views;

@@ -14,7 +14,9 @@ import { memoizeByReference } from './memoizeByReference';
 export const getBalances = memoizeByReference(calculateBalances);
 
 /** Takes `view.expenses`. */
-export const getRepaymentPlans = memoizeByReference(planGroupRepayments);
+export const getRepaymentPlans = memoizeByReference((expenses: readonly Expense[]) =>
+  planGroupRepayments(expenses, getBalances(expenses)),
+);
 
 export function getMyBalances({ expenses, me }: GroupView): Money[] {
   return getPersonBalances(getBalances(expenses), me.id);
