@@ -18,6 +18,7 @@ import { useAppState } from '../store/hooks';
 import { useColors } from '../theme/ThemeContext';
 import { FONT_FAMILIES, TEXT_STYLES } from '../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { useColumnMargin } from '../ui/useColumnMargin';
 import type { TabParams } from './routes';
 import { useSignedInEffects } from './useSignedInEffects';
 
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const columnMargin = useColumnMargin();
   const invitationCount = useAppState(({ confirmed }) => confirmed.account.invitations.length);
   const unreadCount = useAppState(({ confirmed }) => confirmed.unreadActivityCount);
   useSignedInEffects();
@@ -61,6 +63,7 @@ export function TabNavigator(): ReactNode {
         },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: columnMargin,
           backgroundColor: colors.card,
           borderTopColor: colors.border,
           elevation: 0,

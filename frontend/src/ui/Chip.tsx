@@ -32,7 +32,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,

@@ -4,8 +4,8 @@ import { FLOATING_SHADOW, SPACING } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { usePageGutter } from './usePageGutter';
 
-/** Bottom padding that lets a list scroll clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = 96;
+/** The button's height and the gap below it. */
+export const FLOATING_BUTTON_CLEARANCE = 56 + SPACING.md;
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', bottom: SPACING.md },

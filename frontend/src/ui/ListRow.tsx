@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column, SplitRow } from './layout';
+import { Column, isShortText, SplitRow } from './layout';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
@@ -55,7 +55,7 @@ export function ListRow({
     <>
       {icon ? <Icon icon={icon} size={22} color={color ?? 'primary'} /> : leading}
       <Column grows>
-        <SplitRow trailing={trailingContent}>
+        <SplitRow trailing={trailingContent} hasShortText={!subtitle && isShortText(title)}>
           <RowText title={title} subtitle={subtitle} color={color} />
         </SplitRow>
       </Column>

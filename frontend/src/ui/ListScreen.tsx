@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { useReserveToastClearance } from './toastClearance';
 import { usePageGutter } from './usePageGutter';
 
 export interface ListScreenProps<Item> extends FlashListProps<Item> {
@@ -30,9 +31,10 @@ export function ListScreen<Item>({
   const styles = useStyles();
   const paddingHorizontal = usePageGutter();
   const insets = useSafeAreaInsets();
-  const paddingBottom =
-    (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.lg) +
-    (frame === 'tab' ? 0 : insets.bottom);
+  const bottomInset = frame === 'tab' ? 0 : insets.bottom;
+  const controlsHeight = bottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const paddingBottom = controlsHeight + SPACING.lg;
+  useReserveToastClearance(controlsHeight);
 
   return (
     <View style={[styles.page, frame === 'tab' && { paddingTop: insets.top }]}>

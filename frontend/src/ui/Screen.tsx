@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboardViews';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { SPACING, type SpacingName } from '../theme/tokens';
+import { useReserveToastClearance } from './toastClearance';
 import { usePageGutter } from './usePageGutter';
 
 interface ScreenProps {
@@ -47,6 +48,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = frame === 'tab' ? 0 : insets.bottom;
+  useReserveToastClearance(footer ? footerHeight : bottomInset);
 
   return (
     <View style={[styles.page, frame !== 'stack' && { paddingTop: insets.top }]}>

@@ -3,6 +3,7 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { playSelectionHaptic } from '../platform/haptics';
 import { TransitionPressable } from '../platform/TransitionPressable';
 import { useReducedMotion } from '../platform/useReducedMotion';
+import { getSpaceKeyProps } from './getSpaceKeyProps';
 
 const PRESSED_SCALE = 0.97;
 const PRESS_DURATION = '120ms';
@@ -16,15 +17,21 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 }
 
 /** The base of every tappable control: a button role, a press animation and a selection haptic. */
-export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
   const reducesMotion = useReducedMotion();
   const enabledOpacity = isPressed ? PRESSED_OPACITY : 1;
 
   return (
     <TransitionPressable
-      role="button"
+      role={role}
       {...pressableProps}
+      {...(!pressableProps.disabled && getSpaceKeyProps(role, onPress))}
       onPress={() => {
         playSelectionHaptic();
         onPress();

@@ -3,6 +3,7 @@ import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react
 import { SPACING, type SpacingName } from '../theme/tokens';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+const MAX_SHORT_TEXT_LENGTH = 12;
 
 interface ColumnProps extends ViewProps {
   gap?: SpacingName;
@@ -51,14 +52,19 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
 }
 
-/** Puts `trailing` at the right of `children`, or below them when it is wide or the text is large. */
-export function SplitRow({
-  children,
-  trailing,
-}: {
+export function isShortText(text: string): boolean {
+  return text.length <= MAX_SHORT_TEXT_LENGTH;
+}
+
+interface SplitRowProps {
   children: ReactNode;
   trailing: ReactNode;
-}): ReactNode {
+  /** Reserves only the width of `children`, so that a wider `trailing` fits beside them. */
+  hasShortText?: boolean;
+}
+
+/** Puts `trailing` at the right of `children`, or below them when it is wide or the text is large. */
+export function SplitRow({ children, trailing, hasShortText }: SplitRowProps): ReactNode {
   if (useIsLargeText()) {
     return (
       <Column gap="xs" align="flex-start">
@@ -69,7 +75,9 @@ export function SplitRow({
   }
   return (
     <Row wraps justify="flex-end" style={{ rowGap: 0 }}>
-      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: '45%' }}>{children}</Column>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: hasShortText ? 'auto' : '45%' }}>
+        {children}
+      </Column>
       <Column align="flex-end" style={{ maxWidth: '100%' }}>
         {trailing}
       </Column>

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useToastClearance } from './toastClearance';
 import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 3000;
 const EXTENDED_VISIBLE_MS = 7000;
-/** Clears the tab bar with its floating button, and a form's footer. */
-const BOTTOM_OFFSET = 148;
 
 interface ToastOptions {
   isError?: boolean;
@@ -45,9 +43,10 @@ function ToastMessage({
   hide,
 }: ToastConfigParams<ToastOptions>): ReactNode {
   const styles = useStyles();
+  const marginBottom = useToastClearance();
   if (!isVisible) return null;
   return (
-    <View role="status" style={[styles.toast, isError && styles.error]}>
+    <View role="status" style={[styles.toast, isError && styles.error, { marginBottom }]}>
       <AppText variant="chip" color="page" style={styles.message}>
         {text1}
       </AppText>
@@ -71,13 +70,5 @@ function ToastMessage({
 const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      position="bottom"
-      bottomOffset={BOTTOM_OFFSET + insets.bottom}
-    />
-  );
+  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={SPACING.md} />;
 }

@@ -1,10 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { useColumnMargin } from './useColumnMargin';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** Returns the horizontal padding that centres a page's column. */
 export function usePageGutter(): number {
-  const { width } = useWindowDimensions();
   const minGutter = useIsNarrowScreen() ? SPACING.md : SPACING.lg;
-  return Math.max(minGutter, (width - MAX_CONTENT_WIDTH) / 2);
+  return Math.max(minGutter, useColumnMargin());
 }

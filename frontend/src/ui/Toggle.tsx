@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { useColors } from '../theme/ThemeContext';
+import type { ToggleProps } from './toggleProps';
+
+/** The system's switch, in the theme's colours. */
+export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={{ false: colors.secondaryText, true: colors.primary }}
+      thumbColor={colors.onHero}
+    />
+  );
+}
