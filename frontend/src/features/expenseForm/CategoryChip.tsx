@@ -73,7 +73,7 @@ export function CategoryChip({ value, onChange }: CategorySelection): ReactNode 
     <>
       <Chip
         label={name}
-        leading={<CategoryTile categoryId={value} size={24} />}
+        leading={<CategoryTile categoryId={value} size={22} />}
         accessibilityLabel={`${t('expenseForm.category')}: ${name}`}
         onPress={sheet.open}
       />

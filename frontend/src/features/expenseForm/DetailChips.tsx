@@ -68,7 +68,7 @@ export function DetailChips({ entry }: { entry: EntryFormState }): ReactNode {
   const { draft, schedule, updateDraft } = entry;
   return (
     <Column gap="sm">
-      <Row wraps style={{ rowGap: 0 }}>
+      <Row wraps style={{ rowGap: 0, columnGap: 6 }}>
         {entry.kind === 'expense' && (
           <CategoryChip
             value={entry.categoryId}

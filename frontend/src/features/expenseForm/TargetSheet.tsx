@@ -110,6 +110,7 @@ export function TargetSheet({
   onSelect,
 }: TargetSelection & { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const hasTargets = useAppState((state) => selectActiveGroups(state).length > 0);
 
   function selectTarget(target: EntryTarget): void {
     onClose();
@@ -120,6 +121,7 @@ export function TargetSheet({
     <SearchSheet
       title={t('expenseForm.target.title')}
       searchLabel={t('expenseForm.target.search')}
+      opensKeyboard={!hasTargets}
       isOpen={isOpen}
       onClose={onClose}
       validateQuery={(query) => validateText(query, LIMITS.nameLength)}

@@ -267,6 +267,16 @@ describe('defaults', () => {
     expect(await screen.findByRole('button', { name: 'Category: Rent' })).toBeOnTheScreen();
   });
 
+  it("prefers an earlier expense's category to a keyword's", async () => {
+    const { ana, group, formPath } = await createFlat();
+    await ana.addExpense(group, { description: 'Coffee', categoryId: 'groceries' });
+    await renderApp(ana, formPath);
+
+    await fillEntry('7', 'Coffee');
+
+    expect(await screen.findByRole('button', { name: 'Category: Groceries' })).toBeOnTheScreen();
+  });
+
   it('keeps the typed text and takes the people and currency of another group', async () => {
     const { ana, formPath } = await createFlat();
     const lisbon = await ana.createGroup({
@@ -400,7 +410,7 @@ describe('offline', () => {
     device.setOffline(true);
 
     await press('Lent to: Choose a person');
-    await fillField('Search, or type anyone’s name', 'Sam');
+    await fillField('Search or type a name', 'Sam');
     await press('Add “Sam”');
     await screen.findByText('Sam owes you $20.00');
     await press('Save');
