@@ -1,20 +1,14 @@
-import { getCurrencySymbol } from '@tallygrove/core/money/currencies';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { getCurrencyName } from '../i18n/getCurrencyName';
 import { useAppState } from '../store/hooks';
 import { listRecentCurrencies } from '../store/listRecentCurrencies';
 import { selectActiveGroups } from '../store/selectors';
-import { createThemedStyles } from '../theme/ThemeContext';
-import { RADII, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
 import { SearchSheet } from '../ui/SearchSheet';
 import { Section } from '../ui/Section';
-import { searchCurrencies } from './searchCurrencies';
+import { CurrencyRow } from './CurrencyRow';
+import { MAJOR_CURRENCIES, searchCurrencies } from './searchCurrencies';
 
 const MAX_RECENT_COUNT = 5;
 
@@ -23,54 +17,18 @@ export interface CurrencySelection {
   onSelect: (currency: string) => void;
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    borderRadius: RADII.field,
-  },
-  pressed: { backgroundColor: colors.muted },
-  symbol: {
-    width: 48,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.field,
-    backgroundColor: colors.muted,
-  },
-}));
-
-/** Uses a plain Pressable: 155 animated Touchables would delay the sheet. */
 function CurrencyRows({
   currencies,
   value,
   onSelect,
 }: CurrencySelection & { currencies: string[] }): ReactNode {
-  const styles = useStyles();
   return currencies.map((currency) => (
-    <Pressable
+    <CurrencyRow
       key={currency}
-      role="radio"
-      aria-checked={currency === value}
-      aria-label={`${currency}, ${getCurrencyName(currency)}`}
+      currency={currency}
+      isSelected={currency === value}
       onPress={() => onSelect(currency)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      <View style={styles.symbol}>
-        <AppText variant="chip" color="primary" allowFontScaling={false}>
-          {getCurrencySymbol(currency)}
-        </AppText>
-      </View>
-      <Column grows>
-        <AppText variant="rowTitle">{currency}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {getCurrencyName(currency)}
-        </AppText>
-      </Column>
-      {currency === value && <Icon icon={Check} color="primary" />}
-    </Pressable>
+    />
   ));
 }
 
@@ -90,14 +48,19 @@ function CurrencyList({ query, ...selection }: CurrencySelection & { query: stri
     0,
     MAX_RECENT_COUNT,
   );
+  const commonCurrencies = MAJOR_CURRENCIES.filter((code) => !recentCurrencies.includes(code));
+  const listedCurrencies = new Set([...recentCurrencies, ...commonCurrencies]);
   return (
     <Column gap="lg">
       <Section title={t('shared.currency.recent')}>
         <CurrencyRows currencies={recentCurrencies} {...selection} />
       </Section>
-      <Section title={t('shared.currency.all')}>
+      <Section title={t('shared.currency.common')}>
+        <CurrencyRows currencies={commonCurrencies} {...selection} />
+      </Section>
+      <Section title={t('shared.currency.others')}>
         <CurrencyRows
-          currencies={matches.filter((currency) => !recentCurrencies.includes(currency))}
+          currencies={matches.filter((code) => !listedCurrencies.has(code))}
           {...selection}
         />
       </Section>

@@ -3,7 +3,7 @@ import { getCurrencyName } from '../i18n/getCurrencyName';
 import { normalizeSearchText } from './normalizeSearchText';
 
 /** Among the many dollars, pounds and francs, these are the most likely to be meant. */
-const MAJOR_CURRENCIES = ['USD', 'EUR', 'JPY', 'GBP', 'CNY', 'CHF', 'CAD', 'AUD', 'INR'];
+export const MAJOR_CURRENCIES = ['USD', 'EUR', 'JPY', 'GBP', 'CNY', 'CHF', 'CAD', 'AUD', 'INR'];
 const RANKED_CURRENCIES = [...new Set([...MAJOR_CURRENCIES, ...ACTIVE_CURRENCIES])];
 
 /** Returns the matches by code, then by symbol, then by name, ignoring case and accents. */
