@@ -56,7 +56,7 @@ test('acceptance check 3: percentages of 50 and 30 block Save with "20% left"', 
   const page = await openApp(ana, groupPath);
 
   await startExpense(page, '10');
-  await getButton(page, 'Percent').click();
+  await page.getByRole('radio', { name: 'Percent' }).click();
   await getField(page, 'Percent: You').fill('50');
   await getField(page, 'Percent: Ben').fill('30');
 
@@ -76,7 +76,7 @@ test('acceptance check 4: two payers of an exact split have balances of paid min
   await page.getByRole('radio', { name: 'Several people' }).click();
   await getField(page, 'Paid by: You').fill('30');
   await getField(page, 'Paid by: Ben').fill('20');
-  await getButton(page, 'Exact').click();
+  await page.getByRole('radio', { name: 'Exact' }).click();
   await getField(page, 'Exact: You').fill('25');
   await getField(page, 'Exact: Ben').fill('25');
   await saveAndShowBalances(page);
@@ -130,6 +130,36 @@ test('typing continues after an operator from the operator row', async ({ openAp
   await page.keyboard.type('2');
 
   await expect(page.getByText('= $18.50')).toBeVisible();
+});
+
+test('typing searches the currencies as soon as their sheet opens', async ({ openApp, server }) => {
+  const { ana } = await createFlat(server);
+  const page = await openApp(ana, '/expense-form');
+
+  await getButton(page, 'Currency: USD').click();
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.type('rupiah');
+
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/IDR/]);
+});
+
+test('Space removes the focused person from an equal split', async ({ openApp, server }) => {
+  const { ana } = await createFlat(server);
+  const page = await openApp(ana, '/expense-form');
+
+  await page.getByRole('checkbox', { name: 'Ben' }).press('Space');
+
+  await expect(page.getByRole('checkbox', { name: 'Ben' })).not.toBeChecked();
+});
+
+test("Enter moves to the next person's field", async ({ openApp, server }) => {
+  const { ana } = await createFlat(server);
+  const page = await openApp(ana, '/expense-form');
+  await page.getByRole('radio', { name: 'Exact' }).click();
+
+  await getField(page, 'Exact: You').press('Enter');
+
+  await expect(getField(page, 'Exact: Ben')).toBeFocused();
 });
 
 test('no month heading covers the group card after an expense is added', async ({

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useFormatters } from '../i18n/useFormatters';
 import { Chip } from '../ui/Chip';
-import { DatePicker } from '../ui/DatePicker';
 import { Column, Row } from '../ui/layout';
-import { SelectField } from '../ui/SelectField';
-import { useSheetState } from '../ui/useSheetState';
+import { DateField } from './DateField';
 
 export interface DateRangeProps {
   value: DateRange;
@@ -26,20 +24,14 @@ function BoundField({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const picker = useSheetState();
+
   return (
     <Column style={{ flexGrow: 1, flexBasis: 150 }}>
-      <SelectField
+      <DateField
         label={label}
+        value={value}
         valueText={value ? formatDate(value) : t('shared.dateRange.any')}
-        onPress={picker.open}
-      />
-      <DatePicker
-        title={label}
-        value={value ?? getToday()}
-        isOpen={picker.isOpen}
-        onClose={picker.close}
-        onSelect={onChange}
+        onChange={onChange}
       />
     </Column>
   );

@@ -1,15 +1,11 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPersonOptions } from '../../components/listPersonOptions';
-import { PersonAvatar } from '../../components/PersonAvatar';
-import { getPersonLabel } from '../../components/personNames';
+import { PersonButton } from '../../components/PersonButton';
 import type { GroupView } from '../../store/appStore';
-import { AppText } from '../../ui/AppText';
 import { IconCircle } from '../../ui/IconCircle';
-import { Column, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { Column } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { useSheetState } from '../../ui/useSheetState';
@@ -40,21 +36,15 @@ export function PayerSection({
     [updateDraft],
   );
 
-  const payerSummary = singlePayerId && (
-    <Row style={{ maxWidth: '100%' }}>
-      <PersonAvatar person={view.peopleById.get(singlePayerId)} size={28} />
-      <AppText variant="strong" numberOfLines={1}>
-        {getPersonLabel(view, singlePayerId)}
-      </AppText>
-    </Row>
-  );
   return (
     <Column gap="sm">
       <RowGroup>
-        <ListRow
-          icon={Wallet}
-          title={label}
-          trailing={payerSummary ?? severalOption.label}
+        <PersonButton
+          view={view}
+          personId={singlePayerId ?? ''}
+          label={label}
+          name={singlePayerId ? undefined : severalOption.label}
+          leading={singlePayerId ? undefined : severalOption.leading}
           onPress={sheet.open}
         />
       </RowGroup>

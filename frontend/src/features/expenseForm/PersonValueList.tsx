@@ -1,8 +1,10 @@
 import type { TextByPersonId, TypedSplitMode } from '@tallygrove/core/expenses/draft/draftTypes';
 import type { Allocation } from '@tallygrove/core/expenses/draft/evaluateDraft';
 import type { ValueErrorCode } from '@tallygrove/core/expenses/draft/personValues';
+import { hasOperator } from '@tallygrove/core/money/amountOperators';
 import { getCurrencySymbol } from '@tallygrove/core/money/currencies';
-import type { ReactNode } from 'react';
+import { createRef, type ReactNode, useMemo } from 'react';
+import type { TextInput } from 'react-native';
 import { getPersonLabel } from '../../components/personNames';
 import { formatAmountInput, getAmountErrorMessage } from '../../i18n/amountInput';
 import { i18n } from '../../i18n/i18n';
@@ -51,10 +53,15 @@ export function PersonValueList({
   const { currency } = entry.draft;
   const placeholder = mode === 'exact' ? formatAmountInput(0, currency) : '0';
   const unit = mode === 'exact' ? getCurrencySymbol(currency) : WEIGHT_UNITS[mode];
+  const rows = useMemo(
+    () => entry.people.map((person) => ({ person, inputRef: createRef<TextInput>() })),
+    [entry.people],
+  );
   return (
     <PersonAmountsContext value={{ amountsMinor: allocation.amountsMinor, currency }}>
       <RowGroup>
-        {entry.people.map((person) => {
+        {rows.map(({ person, inputRef }, index) => {
+          const text = texts[person.id] ?? '';
           const errorCode = allocation.errorCodes.get(person.id);
           return (
             <PersonValueRow
@@ -62,11 +69,14 @@ export function PersonValueList({
               person={person}
               name={getPersonLabel(view, person.id)}
               fieldLabel={fieldLabel}
-              text={texts[person.id] ?? ''}
+              text={text}
               placeholder={placeholder}
               minCharacterCount={MIN_CHARACTER_COUNTS[mode]}
               unit={unit}
               error={errorCode && getValueErrorMessage(errorCode, mode, currency)}
+              showsAmount={mode !== 'exact' || hasOperator(text)}
+              inputRef={inputRef}
+              nextInputRef={rows[index + 1]?.inputRef}
               onChangeText={onChangeText}
             />
           );

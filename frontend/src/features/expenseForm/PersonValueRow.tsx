@@ -1,17 +1,19 @@
 import type { Person } from '@tallygrove/core/api/groupSchemas';
-import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode, type RefObject, useState } from 'react';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { getRemovalLabel } from '../../components/personNames';
 import { FONT_FAMILIES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { BareInput } from '../../ui/BareInput';
 import { FieldError, useFieldStyles } from '../../ui/Field';
-import { Column, Row } from '../../ui/layout';
+import { Column, isShortText, Row } from '../../ui/layout';
 import { RowText } from '../../ui/RowText';
 import { PersonAmountText } from './PersonAmountText';
 
 const CHARACTER_WIDTH = 10;
+/** A field that leaves a long name and its avatar less than this wraps below them. */
+const MIN_PERSON_WIDTH = 165;
 
 interface PersonValueRowProps {
   person: Person;
@@ -25,6 +27,10 @@ interface PersonValueRowProps {
   /** A currency sign, `%` or `×`. */
   unit: string;
   error: string | undefined;
+  showsAmount: boolean;
+  inputRef: RefObject<TextInput | null>;
+  /** Undefined for the last row. */
+  nextInputRef: RefObject<TextInput | null> | undefined;
   onChangeText: (personId: string, text: string) => void;
 }
 
@@ -57,12 +63,17 @@ export const PersonValueRow = memo(function PersonValueRow({
   minCharacterCount,
   unit,
   error,
+  showsAmount,
+  inputRef,
+  nextInputRef,
   onChangeText,
 }: PersonValueRowProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const width = Math.max(minCharacterCount, text.length) * CHARACTER_WIDTH * fontScale + SPACING.sm;
+
+  const flexBasis = isShortText(name) ? 'auto' : MIN_PERSON_WIDTH * fontScale;
 
   const field = (
     <View
@@ -74,12 +85,15 @@ export const PersonValueRow = memo(function PersonValueRow({
       ]}
     >
       <BareInput
+        ref={inputRef}
         aria-label={`${fieldLabel}: ${name}`}
         value={text}
         placeholder={placeholder}
         inputMode="decimal"
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType={nextInputRef ? 'next' : 'done'}
+        submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={() => nextInputRef?.current?.focus()}
         selectTextOnFocus
         onChangeText={(nextText) => onChangeText(person.id, nextText)}
         onFocus={() => setIsFocused(true)}
@@ -96,11 +110,13 @@ export const PersonValueRow = memo(function PersonValueRow({
   return (
     <Column gap="xs" style={styles.row}>
       <Row wraps justify="flex-end">
-        <Row style={styles.person}>
+        <Row style={[styles.person, { flexBasis }]}>
           <PersonAvatar person={person} size={32} />
           <Column style={styles.name}>
             <RowText title={name} subtitle={getRemovalLabel(person)} />
-            <PersonAmountText personId={person.id} variant="caption" color="secondaryText" />
+            {showsAmount && (
+              <PersonAmountText personId={person.id} variant="caption" color="secondaryText" />
+            )}
           </Column>
         </Row>
         {field}

@@ -1,18 +1,19 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { SPLIT_MODES, type SplitMode } from '@tallygrove/core/expenses/expenseEnums';
+import { SPLIT_MODES } from '@tallygrove/core/expenses/expenseEnums';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { playSelectionHaptic } from '../../platform/haptics';
 import { useColors, useThemeName } from '../../theme/ThemeContext';
 import { FONT_FAMILIES, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useIsLargeText } from '../../ui/layout';
-import { Segments } from '../../ui/Segments';
+import { type SplitModeProps, SplitModeSegments } from './SplitModeSegments';
 
-/** The library's default weight for the selected label would synthesize bold on Android. */
 const LABEL_FONT = {
-  fontFamily: FONT_FAMILIES.strong,
+  // The native iOS control loads a font by its PostScript name.
+  fontFamily: Platform.OS === 'ios' ? 'Figtree-SemiBold' : FONT_FAMILIES.strong,
   fontSize: 14,
+  // The library's default weight for the selected label would synthesize bold on Android.
   fontWeight: 'normal',
 } as const;
 
@@ -25,19 +26,12 @@ const styles = StyleSheet.create({
 export const SplitModeControl = memo(function SplitModeControl({
   value,
   onChange,
-}: {
-  value: SplitMode;
-  onChange: (splitMode: SplitMode) => void;
-}): ReactNode {
+}: SplitModeProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const themeName = useThemeName();
   const isLargeText = useIsLargeText();
-  const options = SPLIT_MODES.map((mode) => ({
-    value: mode,
-    label: t(`shared.splitModes.${mode}`),
-  }));
-  const labels = options.map(({ label }) => label);
+  const labels = SPLIT_MODES.map((mode) => t(`shared.splitModes.${mode}`));
 
   function selectIndex(index: number): void {
     playSelectionHaptic();
@@ -45,15 +39,7 @@ export const SplitModeControl = memo(function SplitModeControl({
   }
 
   // The library's segments have a fixed width, which clips large text.
-  if (isLargeText)
-    return (
-      <Segments
-        label={t('expenseForm.split.label')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    );
+  if (isLargeText) return <SplitModeSegments value={value} onChange={onChange} />;
   return (
     <View role="group" aria-label={t('expenseForm.split.label')}>
       <SegmentedControl

@@ -2,35 +2,24 @@ import { isActivePerson } from '@tallygrove/core/groups/groupRoles';
 import type { TransferParties } from '@tallygrove/core/repayment/repaymentTypes';
 import { reverseParties } from '@tallygrove/core/repayment/transfers';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listPersonOptions } from '../../components/listPersonOptions';
-import { PersonAvatar } from '../../components/PersonAvatar';
-import { getPersonLabel } from '../../components/personNames';
+import { PersonButton } from '../../components/PersonButton';
 import type { GroupView } from '../../store/appStore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { FieldError, useFieldStyles } from '../../ui/Field';
-import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { OptionSheet } from '../../ui/OptionSheet';
-import { Touchable } from '../../ui/Touchable';
 import { useSheetState } from '../../ui/useSheetState';
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: SPACING.xs },
-  person: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: SPACING.sm,
-  },
+
   divider: { height: 1, backgroundColor: colors.border },
 }));
 
@@ -43,25 +32,19 @@ interface PersonSelectProps {
 
 function PersonSelect({ view, label, personId, onSelect }: PersonSelectProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const sheet = useSheetState();
-  const name = personId ? getPersonLabel(view, personId) : t('payments.choosePerson');
+
   const options = listPersonOptions(view, view.people.filter(isActivePerson));
 
   return (
     <>
-      <Touchable aria-label={`${label}: ${name}`} onPress={sheet.open} style={styles.person}>
-        <PersonAvatar person={view.peopleById.get(personId)} size={36} />
-        <Column grows>
-          <AppText variant="caption" color="secondaryText">
-            {label}
-          </AppText>
-          <AppText variant="rowTitle" color={personId ? 'text' : 'secondaryText'}>
-            {name}
-          </AppText>
-        </Column>
-        <Icon icon={ChevronDown} color="secondaryText" />
-      </Touchable>
+      <PersonButton
+        view={view}
+        personId={personId}
+        label={label}
+        name={personId ? undefined : t('payments.choosePerson')}
+        onPress={sheet.open}
+      />
       <OptionSheet
         title={label}
         isOpen={sheet.isOpen}

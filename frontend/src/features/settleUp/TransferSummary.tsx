@@ -2,19 +2,17 @@ import type { Transfer } from '@tallygrove/core/repayment/repaymentTypes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LABELLED_AVATAR_SIZE, LabelledPerson } from '../../components/LabelledPerson';
 import { MoneyText } from '../../components/MoneyText';
-import { PersonAvatar } from '../../components/PersonAvatar';
 import { getPersonLabel } from '../../components/personNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import type { ColorName } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
-import { Column, Row } from '../../ui/layout';
+import { isShortText, Row } from '../../ui/layout';
 import { describeTransfer } from './transferText';
 
-const AVATAR_SIZE = 36;
-/** An amount that leaves the names less than this wraps below them. */
+/** An amount that leaves long names less than this wraps below them. */
 const MIN_PARTIES_WIDTH = 140;
 
 export interface TransferProps {
@@ -24,12 +22,10 @@ export interface TransferProps {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  parties: { flexGrow: 1, flexBasis: MIN_PARTIES_WIDTH },
-  party: { gap: 12 },
   connector: {
     width: 2,
     height: 10,
-    marginLeft: AVATAR_SIZE / 2 - 1,
+    marginLeft: LABELLED_AVATAR_SIZE / 2 - 1,
     borderRadius: 1,
     backgroundColor: colors.border,
   },
@@ -38,29 +34,6 @@ const useStyles = createThemedStyles((colors) => ({
 function getAmountColor({ me }: GroupView, transfer: Transfer): ColorName {
   if (transfer.fromPersonId === me.id) return 'negative';
   return transfer.toPersonId === me.id ? 'positive' : 'text';
-}
-
-function Party({
-  view,
-  personId,
-  label,
-}: {
-  view: GroupView;
-  personId: string;
-  label: string;
-}): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row style={styles.party}>
-      <PersonAvatar person={view.peopleById.get(personId)} size={AVATAR_SIZE} />
-      <Column grows>
-        <AppText variant="caption" color="secondaryText">
-          {label}
-        </AppText>
-        <AppText variant="rowTitle">{getPersonLabel(view, personId)}</AppText>
-      </Column>
-    </Row>
-  );
 }
 
 /** The payer above the recipient, with the amount at the right. It is spoken as one sentence. */
@@ -74,12 +47,21 @@ export function TransferSummary({
   const styles = useStyles();
   const { formatMoney } = useFormatters();
   const sentence = describeTransfer(view, transfer, formatMoney(transfer.amountMinor, currency));
+  const hasShortNames = [transfer.fromPersonId, transfer.toPersonId].every((personId) =>
+    isShortText(getPersonLabel(view, personId)),
+  );
   return (
     <Row accessible role="group" aria-label={sentence} wraps justify="flex-end">
-      <View style={styles.parties}>
-        <Party view={view} personId={transfer.fromPersonId} label={t('settleUp.from')} />
+      <View
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: hasShortNames ? 'auto' : MIN_PARTIES_WIDTH,
+        }}
+      >
+        <LabelledPerson view={view} personId={transfer.fromPersonId} label={t('settleUp.from')} />
         <View style={styles.connector} />
-        <Party view={view} personId={transfer.toPersonId} label={t('settleUp.to')} />
+        <LabelledPerson view={view} personId={transfer.toPersonId} label={t('settleUp.to')} />
       </View>
       <MoneyText
         variant="heading"
