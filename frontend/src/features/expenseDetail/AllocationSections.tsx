@@ -46,9 +46,8 @@ function PersonAmounts({ title, view, currency, rows }: PersonAmountsProps): Rea
 export function AllocationSections({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { kind, splitMode, currency } = expense;
-  const payersKey = expense.amountMinor < 0 ? 'refund' : kind;
-  const sharesKey = kind === 'expense' ? splitMode : kind;
+  const { splitMode, currency } = expense;
+  const payersKey = expense.amountMinor < 0 ? 'refund' : 'expense';
 
   function formatShareValue({ value }: Share): string | undefined {
     if (splitMode === 'percent') return t('expenseDetail.percent', { value: formatNumber(value) });
@@ -66,7 +65,7 @@ export function AllocationSections({ view, expense }: GroupExpense): ReactNode {
         rows={expense.payers}
       />
       <PersonAmounts
-        title={t(`expenseDetail.shares.${sharesKey}`)}
+        title={t(`expenseDetail.shares.${splitMode}`)}
         view={view}
         currency={currency}
         rows={expense.shares.map((share) => ({

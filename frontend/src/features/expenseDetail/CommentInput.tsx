@@ -3,7 +3,7 @@ import { LIMITS } from '@tallygrove/core/limits';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { validateText } from '../../components/validateText';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
@@ -11,7 +11,14 @@ import { useServices, useSession } from '../../session/SessionContext';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 
-const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120 } });
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 0,
+    maxHeight: 120,
+    // A browser's text area otherwise has two lines, whatever its text.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+});
 
 interface CommentInputProps {
   expense: Expense;

@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FORM_SCREEN_NAMES } from '../../components/formScreenNames';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSession } from '../../session/SessionContext';
@@ -16,6 +17,11 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { restoreExpense } from './expenseCommands';
 import { useExpenseDeletion } from './useExpenseDeletion';
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexGrow: 1, maxWidth: '100%' },
+  duplicate: { flexShrink: 1 },
+});
 
 export function ExpenseActions({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +62,16 @@ export function ExpenseActions({ view, expense }: GroupExpense): ReactNode {
       )
     );
   }
+  const deleteButton = (
+    <IconButton
+      isFilled
+      icon={Trash}
+      color="negative"
+      label={t('shared.delete')}
+      onPress={requestDeletion}
+    />
+  );
+
   return (
     <Row wraps>
       <Button
@@ -64,24 +80,24 @@ export function ExpenseActions({ view, expense }: GroupExpense): ReactNode {
         label={t('shared.edit')}
         onPress={() => navigation.navigate(FORM_SCREEN_NAMES[kind], { groupId, expenseId })}
       />
-      {kind !== 'payment' && (
-        <Button
-          grows
-          variant="bordered"
-          icon={Copy}
-          label={t('expenseDetail.duplicate')}
-          onPress={() =>
-            navigation.navigate(FORM_SCREEN_NAMES[kind], { groupId, duplicateOfId: expenseId })
-          }
-        />
+      {kind === 'payment' ? (
+        deleteButton
+      ) : (
+        // These two wrap together, so that Delete is never alone on a line.
+        <Row style={styles.secondaryActions}>
+          <Button
+            grows
+            variant="bordered"
+            icon={Copy}
+            label={t('expenseDetail.duplicate')}
+            onPress={() =>
+              navigation.navigate(FORM_SCREEN_NAMES[kind], { groupId, duplicateOfId: expenseId })
+            }
+            style={styles.duplicate}
+          />
+          {deleteButton}
+        </Row>
       )}
-      <IconButton
-        isFilled
-        icon={Trash}
-        color="negative"
-        label={t('shared.delete')}
-        onPress={requestDeletion}
-      />
       {scopeSheet}
     </Row>
   );

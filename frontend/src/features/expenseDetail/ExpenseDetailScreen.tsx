@@ -21,6 +21,7 @@ import { ExpenseHistory } from './ExpenseHistory';
 import { ExpenseLinks } from './ExpenseLinks';
 import { ExpenseNotices } from './ExpenseNotices';
 import { ExpenseSummaryCard } from './ExpenseSummaryCard';
+import { PartiesCard } from './PartiesCard';
 import { RecurrenceCard } from './RecurrenceCard';
 
 function ExpenseDetail(entry: GroupExpense): ReactNode {
@@ -45,7 +46,7 @@ function ExpenseDetail(entry: GroupExpense): ReactNode {
         <ExpenseSummaryCard {...entry} />
         <ExpenseActions {...entry} />
       </Column>
-      <AllocationSections {...entry} />
+      {expense.kind === 'expense' ? <AllocationSections {...entry} /> : <PartiesCard {...entry} />}
       {expense.notes !== '' && (
         <Section title={t('expenseDetail.notes')}>
           <Card>

@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { getFriendId } from '@tallygrove/core/groups/groupRoles';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatConversionRate } from '../../components/formatConversionRate';
 import { GroupThumbnail } from '../../components/GroupThumbnail';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { findPairFriend } from '../../components/personNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupExpense } from '../../store/selectors';
 import { IconCircle } from '../../ui/IconCircle';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 
-/** The rows that lead to the expense's group and to its currency conversion. */
-export function ExpenseLinks({ view: { group }, expense }: GroupExpense): ReactNode {
+/** The rows that lead to the expense's group or friend, and to its currency conversion. */
+export function ExpenseLinks({ view, expense }: GroupExpense): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { id: expenseId, groupId, currency, convertedFrom } = expense;
   const isConvertible = expense.kind !== 'payment' && !expense.deletedAt;
-  if (group.isPrivatePair && !isConvertible) return null;
+  const friend = findPairFriend(view);
 
   const conversionText = convertedFrom
     ? {
@@ -33,10 +36,18 @@ export function ExpenseLinks({ view: { group }, expense }: GroupExpense): ReactN
 
   return (
     <RowGroup>
-      {!group.isPrivatePair && (
+      {friend ? (
         <ListRow
-          leading={<GroupThumbnail group={group} size={32} />}
-          title={group.name}
+          leading={<PersonAvatar person={friend} size={32} />}
+          title={t('expenseDetail.friendBalance', { name: friend.name })}
+          onPress={() =>
+            navigation.navigate('FriendDetail', { friendId: getFriendId(friend) }, { pop: true })
+          }
+        />
+      ) : (
+        <ListRow
+          leading={<GroupThumbnail group={view.group} size={32} />}
+          title={view.group.name}
           onPress={() => navigation.navigate('GroupDetail', { groupId }, { pop: true })}
         />
       )}

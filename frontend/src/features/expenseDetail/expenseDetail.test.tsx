@@ -77,6 +77,27 @@ describe('content', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names the lender and the borrower of an IOU', async () => {
+    const { ana, path } = await createSharedExpense((anaId, benId) =>
+      buildTransfer('iou', benId, anaId),
+    );
+
+    await renderApp(ana, path);
+
+    expect(await screen.findByRole('group', { name: 'Lent by' })).toHaveTextContent(/Ben$/);
+    expect(screen.getByRole('group', { name: 'Owed by' })).toHaveTextContent(/You$/);
+  });
+
+  it('opens the friend of a private entry', async () => {
+    const ana = await createUser();
+    const pair = await ana.createGroup({ isPrivatePair: true, placeholderNames: ['Sam'] });
+    await renderApp(ana, `/expense/${await ana.addExpense(pair)}`);
+
+    await press('Your balance with Sam');
+
+    expect(await screen.findByRole('heading', { name: 'Sam' })).toBeOnTheScreen();
+  });
+
   it('shows a small conversion rate in full, with its date', async () => {
     const { ana, path } = await createSharedExpense(() => ({
       amountMinor: 2515,
