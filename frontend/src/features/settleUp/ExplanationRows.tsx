@@ -143,6 +143,7 @@ export function TotalRow({ item, currency }: { item: TotalItem; currency: string
   return (
     <View accessible role="group" style={[styles.slice, styles.total, styles.content]}>
       <SplitRow
+        hasShortText
         trailing={
           <MoneyText variant="subheading" amountMinor={item.amountMinor} currency={currency} />
         }

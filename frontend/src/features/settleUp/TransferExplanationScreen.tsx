@@ -73,11 +73,13 @@ function Explanation({
     () => explainBalance(expenses, currency, balancePersonId),
     [expenses, currency, balancePersonId],
   );
+  const transferItems = buildTransferItems(view, parties, transfer);
+  const balanceItems = buildBalanceItems(view, balancePersonId, balance);
+  // Paid minus share is the shorter explanation of a transfer that clears the whole balance.
+  const clearsBalance =
+    transfer.plannedMinor > 0 && transfer.plannedMinor === Math.abs(balance.balanceMinor);
   const items = expandTerms(
-    [
-      ...buildTransferItems(view, parties, transfer),
-      ...buildBalanceItems(view, balancePersonId, balance),
-    ],
+    clearsBalance ? [...balanceItems, ...transferItems] : [...transferItems, ...balanceItems],
     expandedKeys,
   );
   const currencies = listCurrencies(view, parties, currency);

@@ -125,6 +125,28 @@ describe('Why this amount?', () => {
     );
   });
 
+  it.each([
+    ['Your balance', 'all', [['Ana', 'Ben', 1000]]],
+    [
+      'How it adds up',
+      'part',
+      [
+        ['Ana', 'Ben', 1000],
+        ['Ana', 'Cat', 500],
+      ],
+    ],
+  ])(
+    'starts with "%s" for a transfer of %s of the balance',
+    async (expectedHeading, _extent, debts) => {
+      await (await createGroupWithDebts(debts)).openSettleUp();
+
+      await press('Why this amount? You pay Ben $10.00');
+
+      const [firstHeading] = await screen.findAllByText(/^(Your balance|How it adds up)$/);
+      expect(firstHeading).toHaveTextContent(expectedHeading);
+    },
+  );
+
   it('expands a term into its expenses', async () => {
     await (await createGroupWithDebts(DEBT_CHAIN)).openSettleUp();
 
