@@ -55,7 +55,7 @@ export function BalanceSummary({
       </AppText>
     );
   return (
-    <Column gap="xs" style={balances.length > 1 && { paddingVertical: SPACING.xs }}>
+    <Column gap="sm" style={balances.length > 1 && { paddingVertical: SPACING.xs }}>
       <LabelledAmounts
         label={owedLabel ?? t('shared.balance.youAreOwed')}
         amounts={balances.filter(({ amountMinor }) => amountMinor > 0)}

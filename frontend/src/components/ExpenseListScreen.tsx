@@ -10,12 +10,15 @@ import { SectionLabel } from '../ui/Section';
 import { usePageGutter } from '../ui/usePageGutter';
 import { buildMonthItems, type MonthItem } from './buildMonthItems';
 import { ExpenseRow, type ExpenseRowProps } from './ExpenseRow';
+import { useScrolledTitle } from './useScrolledTitle';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 interface ExpenseListScreenProps {
   /** In any order. Memoize it: a new array is sorted again. */
   entries: readonly GroupExpense[];
   header?: ReactElement;
+  /** Replaces the screen's title once the name in `header` has scrolled out of view. */
+  scrolledTitle?: string;
   emptyState: ReactElement;
   showsGroup?: boolean;
   /** For a friend's list, their person id by group id. */
@@ -37,6 +40,7 @@ function getItemKey(item: MonthItem): string {
 export function ExpenseListScreen({
   entries,
   header,
+  scrolledTitle,
   emptyState,
   showsGroup,
   friendPersonIds,
@@ -50,6 +54,12 @@ export function ExpenseListScreen({
   // A FlashList that starts empty ignores its header's height until the first scroll event, and would
   // pin a heading over the header.
   const [isScrolled, setIsScrolled] = useState(false);
+  const updateTitle = useScrolledTitle(scrolledTitle);
+
+  function handleScroll(offsetY: number): void {
+    setIsScrolled(offsetY > 0);
+    updateTitle(offsetY);
+  }
 
   function renderItem({ item, target }: ListRenderItemInfo<MonthItem>): ReactElement | null {
     if (typeof item !== 'string') {
@@ -81,7 +91,7 @@ export function ExpenseListScreen({
       keyExtractor={getItemKey}
       getItemType={(item) => typeof item}
       stickyHeaderIndices={headingIndexes}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

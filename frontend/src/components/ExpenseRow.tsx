@@ -26,6 +26,8 @@ const MAX_TRAILING_AMOUNT_LENGTH = 11;
 
 const styles = StyleSheet.create({
   card: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  badges: { maxWidth: '100%' },
+  wideEffect: { flexGrow: 1, maxWidth: '100%' },
 });
 
 /** What an entry means for the user, such as "you lent" and an amount. */
@@ -60,7 +62,12 @@ function getExpenseEffect({ view, expense }: GroupExpense, friendPersonId?: stri
 }
 
 /** Puts the effect at the right of `children`, or below them when its amount is long. */
-function EffectLayout({ label, amount, children }: PropsWithChildren<ExpenseEffect>): ReactNode {
+function EffectLayout({
+  label,
+  amount,
+  badges,
+  children,
+}: PropsWithChildren<ExpenseEffect & { badges: ReactNode }>): ReactNode {
   const { formatMoney } = useFormatters();
   const amountLength = amount ? formatMoney(amount.amountMinor, amount.currency).length : 0;
   const effect = (
@@ -75,12 +82,20 @@ function EffectLayout({ label, amount, children }: PropsWithChildren<ExpenseEffe
   );
 
   if (amountLength <= MAX_TRAILING_AMOUNT_LENGTH)
-    return <SplitRow trailing={effect}>{children}</SplitRow>;
+    return (
+      <SplitRow trailing={effect}>
+        {children}
+        {badges}
+      </SplitRow>
+    );
   return (
     <>
       {children}
-      <Row wraps gap="xs" align="baseline" justify="flex-end">
-        {effect}
+      <Row wraps gap="xs" justify="flex-end">
+        {badges}
+        <Row wraps gap="xs" align="baseline" justify="flex-end" style={styles.wideEffect}>
+          {effect}
+        </Row>
       </Row>
     </>
   );
@@ -104,22 +119,24 @@ export const ExpenseRow = memo(function ExpenseRow({
   const formatters = useFormatters();
 
   const openDetail = (): void => navigation.navigate('ExpenseDetail', { expenseId: expense.id });
+  const badges = (
+    <Row wraps gap="xs" style={styles.badges}>
+      {showsGroup && <Badge label={getGroupTitle(view)} />}
+      <ExpenseBadges view={view} expense={expense} />
+    </Row>
+  );
 
   return (
     <Card onPress={openDetail} style={styles.card}>
       <CategoryTile categoryId={expense.categoryId} kind={expense.kind} />
       <Column grows>
-        <EffectLayout {...getExpenseEffect({ view, expense }, friendPersonId)}>
+        <EffectLayout {...getExpenseEffect({ view, expense }, friendPersonId)} badges={badges}>
           <AppText variant="strong" numberOfLines={2}>
             {getExpenseTitle(view, expense)}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {getExpenseCaption(view, expense, formatters)}
           </AppText>
-          <Row wraps gap="xs">
-            {showsGroup && <Badge label={getGroupTitle(view)} />}
-            <ExpenseBadges view={view} expense={expense} />
-          </Row>
         </EffectLayout>
       </Column>
     </Card>

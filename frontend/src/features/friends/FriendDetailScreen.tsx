@@ -47,6 +47,7 @@ export function FriendDetailScreen({ route, navigation }: ScreenProps<'FriendDet
     <ExpenseListScreen
       entries={entries}
       header={header}
+      scrolledTitle={friend.person.name}
       showsGroup={friend.lines.length > 1}
       friendPersonIds={friendPersonIds}
       rowComponent={SwipeableExpenseRow}

@@ -83,6 +83,7 @@ export function GroupExpenseList({ view }: { view: GroupView }): ReactNode {
     <ExpenseListScreen
       entries={entries}
       header={header}
+      scrolledTitle={view.group.name}
       emptyState={emptyState}
       rowComponent={SwipeableExpenseRow}
     />

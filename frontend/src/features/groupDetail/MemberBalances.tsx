@@ -66,7 +66,7 @@ export function MemberBalances({ view }: { view: GroupView }): ReactNode {
         style={styles.toggle}
       >
         <Column grows>
-          <SplitRow trailing={<BalanceSummary balances={getMyBalances(view)} />}>
+          <SplitRow hasShortText trailing={<BalanceSummary balances={getMyBalances(view)} />}>
             <RowText
               title={t('groupDetail.balances.title')}
               subtitle={t(isExpanded ? 'groupDetail.balances.hide' : 'groupDetail.balances.show')}

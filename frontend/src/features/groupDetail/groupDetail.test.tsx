@@ -38,6 +38,15 @@ describe('Group detail', () => {
     expect(await findRow('Cy')).toHaveTextContent(/owes\$10\.00/);
   });
 
+  it('opens the member list from the avatars', async () => {
+    const { ana, groupId } = await createFlat();
+    await renderApp(ana, `/group/${groupId}`);
+
+    await press('3 members');
+
+    expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
+  });
+
   it('filters expenses by person', async () => {
     const { ana, group, groupId, benId, cyId } = await createFlat();
     await ana.addExpense(group, { description: 'Taxi', splitBetween: [benId] });
