@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Column } from '../ui/layout';
+import { Column, useIsLargeText } from '../ui/layout';
 import { getBalanceColor, MoneyText } from './MoneyText';
 
 /** Words above absolute amounts, which take the colour of their sign. */
@@ -14,9 +14,10 @@ export function LabelledAmounts({
   label: string;
   amounts: Money[];
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   if (amounts.length === 0) return null;
   return (
-    <Column align="flex-end">
+    <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
       <AppText variant="caption" color="secondaryText" align="right">
         {label}
       </AppText>

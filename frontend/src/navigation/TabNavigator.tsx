@@ -55,6 +55,8 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_STYLES.badge,
+        // A tab has a fixed size, which would clip a scaled label.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
           backgroundColor: colors.negative,
           color: colors.onPrimary,

@@ -25,6 +25,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
   pill: {

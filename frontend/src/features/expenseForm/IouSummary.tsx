@@ -7,7 +7,7 @@ import { getPersonName } from '../../components/personNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Row, useIsLargeText } from '../../ui/layout';
 import type { EntryFormState } from './useEntryForm';
 
 const SENTENCE_COLORS = { owesYou: 'positive', youOwe: 'negative', personOwes: 'text' } as const;
@@ -29,6 +29,7 @@ export function IouSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isLargeText = useIsLargeText();
   const parties = getIouParties(draft);
   if (!target || !parties || evaluation.amountMinor === null) return null;
 
@@ -37,11 +38,13 @@ export function IouSummary({
   const sentenceKey = getSentenceKey(view.me.id, lenderId, borrowerId);
   return (
     <Row justify="center">
-      <Row gap="xs">
-        <PersonAvatar person={view.peopleById.get(borrowerId)} size={28} />
-        <Icon icon={ArrowRight} size={16} color="secondaryText" />
-        <PersonAvatar person={view.peopleById.get(lenderId)} size={28} />
-      </Row>
+      {!isLargeText && (
+        <Row gap="xs">
+          <PersonAvatar person={view.peopleById.get(borrowerId)} size={28} />
+          <Icon icon={ArrowRight} size={16} color="secondaryText" />
+          <PersonAvatar person={view.peopleById.get(lenderId)} size={28} />
+        </Row>
+      )}
       <AppText aria-live="polite" variant="rowTitle" color={SENTENCE_COLORS[sentenceKey]}>
         {t(`expenseForm.iou.${sentenceKey}`, {
           lender: getPersonName(view, lenderId),

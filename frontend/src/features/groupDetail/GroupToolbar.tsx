@@ -13,6 +13,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { useIsLargeText } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 import { useSheetState } from '../../ui/useSheetState';
 import { ExportSheet } from '../csv/ExportSheet';
@@ -30,6 +31,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: RADII.field,
   },
+  largeTextButton: { minWidth: '30%', paddingVertical: SPACING.xs },
 });
 
 interface ToolbarButtonProps {
@@ -39,8 +41,9 @@ interface ToolbarButtonProps {
 }
 
 function ToolbarButton({ icon, label, onPress }: ToolbarButtonProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable onPress={onPress} style={styles.button}>
+    <Touchable onPress={onPress} style={[styles.button, isLargeText && styles.largeTextButton]}>
       <Icon icon={icon} color="primary" />
       <AppText variant="badge">{label}</AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { Transfer } from '@tallygrove/core/repayment/repaymentTypes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LABELLED_AVATAR_SIZE, LabelledPerson } from '../../components/LabelledPerson';
 import { MoneyText } from '../../components/MoneyText';
 import { getPersonLabel } from '../../components/personNames';
@@ -45,18 +45,20 @@ export function TransferSummary({
 }: TransferProps & { amountColor?: ColorName }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { formatMoney } = useFormatters();
   const sentence = describeTransfer(view, transfer, formatMoney(transfer.amountMinor, currency));
   const hasShortNames = [transfer.fromPersonId, transfer.toPersonId].every((personId) =>
     isShortText(getPersonLabel(view, personId)),
   );
+  const flexBasis = hasShortNames ? 'auto' : MIN_PARTIES_WIDTH * fontScale;
   return (
     <Row accessible role="group" aria-label={sentence} wraps justify="flex-end">
       <View
         style={{
           flexGrow: 1,
           flexShrink: 1,
-          flexBasis: hasShortNames ? 'auto' : MIN_PARTIES_WIDTH,
+          flexBasis,
         }}
       >
         <LabelledPerson view={view} personId={transfer.fromPersonId} label={t('settleUp.from')} />
