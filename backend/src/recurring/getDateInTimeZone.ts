@@ -1,11 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { toCalendarDate } from '@tallygrove/core/dates/calendarDate';
-import { DomainError } from '@tallygrove/core/errors';
 
+/** Uses UTC for an unknown `timeZone`, because a device's zone database can be newer than Node's. */
 export function getDateInTimeZone(instant: Date | string, timeZone: string): string {
-  const zonedDate = new TZDate(new Date(instant), timeZone);
-  if (Number.isNaN(zonedDate.getTime())) {
-    throw new DomainError('invalid_request', `timeZone (${timeZone}) must be an IANA time zone`);
-  }
-  return toCalendarDate(zonedDate);
+  const date = new Date(instant);
+  const zonedDate = new TZDate(date, timeZone);
+  return toCalendarDate(Number.isNaN(zonedDate.getTime()) ? new TZDate(date, 'UTC') : zonedDate);
 }

@@ -7,8 +7,8 @@ import {
 } from '@tallygrove/dev/testing/testMutations';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { groups } from '../groups/tables.ts';
 import { createDueCopies } from './createDueCopies.ts';
-import { recurringSeries } from './tables.ts';
 
 // The dates are in 2127, so that the server's own scheduled job finds nothing due.
 const server = await startTestServer();
@@ -73,13 +73,13 @@ it.each([
   expect((await fetchSchedule()).dates).toEqual(expectedDates);
 });
 
-it("creates copies when another group's series has a time zone that this runtime lacks", async () => {
+it('creates copies when another group has reached its amount limit', async () => {
   const otherGroup = await ana.createGroup();
   await ana.addExpense(otherGroup, { recurrence: 'monthly', date: '2127-01-01' });
   await server.dependencies.db
-    .update(recurringSeries)
-    .set({ timeZone: 'Mars/Olympus' })
-    .where(eq(recurringSeries.groupId, otherGroup.groupId));
+    .update(groups)
+    .set({ absoluteTotalMinor: Number.MAX_SAFE_INTEGER })
+    .where(eq(groups.id, otherGroup.groupId));
   onTestFinished(() => ana.mutate({ type: 'deleteGroup', groupId: otherGroup.groupId }));
 
   await ana.addExpense(group, MONTHLY_RENT);
@@ -130,6 +130,23 @@ it('reschedules when the recurrence of future bills changes', async () => {
   });
   expect((await fetchSchedule()).nextDueDate).toBe('2127-02-14');
 });
+
+it.each([
+  ['2127-01-05', '2127-01-01', ['2127-01-01', '2127-02-05', '2127-03-01', '2127-04-01']],
+  ['2127-01-01', '2127-01-05', ['2127-01-05', '2127-02-01', '2127-03-01', '2127-04-05']],
+])(
+  'bills each month once when %s is moved to %s on March 3',
+  async (date, movedDate, expectedDates) => {
+    const expenseId = await ana.addExpense(group, { ...MONTHLY_RENT, date });
+    await runJobOn('2127-03-03');
+    await ana.mutate({
+      ...buildEdit(group, expenseId, 1, { ...MONTHLY_RENT, date: movedDate }),
+      seriesScope: 'future',
+    });
+    await runJobOn('2127-04-15');
+    expect((await fetchSchedule()).dates).toEqual(expectedDates);
+  },
+);
 
 /** Creates a monthly bill and returns the mutation that changes its future copies. */
 async function buildSeriesEdit(options) {
@@ -206,9 +223,8 @@ it('refuses a series with more than 120 past copies', async () => {
   });
 });
 
-it('refuses an unknown time zone', async () => {
-  expect(
-    (await ana.sendMutation({ ...buildCreation(group, MONTHLY_RENT), timeZone: 'Mars/Olympus' }))
-      .status,
-  ).toBe(400);
+it('repeats in UTC when the server does not know the time zone', async () => {
+  await ana.mutate({ ...buildCreation(group, MONTHLY_RENT), timeZone: 'Etc/Unknown' });
+  await runJobOn('2127-02-28');
+  expect((await fetchSchedule()).dates).toEqual(['2127-01-31', '2127-02-28']);
 });

@@ -12,6 +12,7 @@ import { applyTemplateEdit } from '@tallygrove/core/recurrence/applyTemplateEdit
 import { assertValidTemplate } from '@tallygrove/core/recurrence/assertValidTemplate';
 import { countDueCopies } from '@tallygrove/core/recurrence/countDueCopies';
 import { getNextDueDate } from '@tallygrove/core/recurrence/getNextDueDate';
+import { rescheduleSeries } from '@tallygrove/core/recurrence/rescheduleSeries';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { uuidv7 } from 'uuidv7';
 import type { GroupWrite } from '../groups/lockGroup.ts';
@@ -96,6 +97,20 @@ export async function stopSeries(
   if (nextDueDate) await updateSeries(write, seriesId, { nextDueDate: null, stoppedByExpenseId });
 }
 
+async function replaceSchedule(
+  write: GroupWrite,
+  seriesId: string,
+  previousDate: string,
+  content: ExpenseContent,
+): Promise<void> {
+  const series = await getSeries(write, seriesId);
+  const today = getDateInTimeZone(write.now, series.timeZone);
+  const { startDate, nextDueDate } = rescheduleSeries(series, previousDate, content, today);
+  const template = buildTemplate(write, { ...content, date: startDate });
+  await updateSeries(write, seriesId, { template, nextDueDate, stoppedByExpenseId: null });
+  if (nextDueDate <= today) await enqueueJob(write.db, 'createDueCopies', {});
+}
+
 /** Starts, changes or stops the series of an edited expense, and returns the expense's seriesId. */
 export async function applyEditToSeries(
   write: GroupWrite,
@@ -105,18 +120,9 @@ export async function applyEditToSeries(
   if (!previous.seriesId) return startSeries(write, content, timeZone);
   if (seriesScope === 'single') return previous.seriesId;
 
-  const series = await getSeries(write, previous.seriesId);
-  const keepsSchedule =
-    series.nextDueDate !== null &&
-    content.recurrence === series.template.recurrence &&
-    content.date === previous.date;
-  if (content.recurrence === 'none') await stopSeries(write, series.id);
-  else if (keepsSchedule)
-    await updateSeries(write, series.id, {
-      template: buildTemplate(write, { ...content, date: series.template.date }),
-    });
-  else await scheduleAfterToday(write, { ...series, template: buildTemplate(write, content) });
-  return series.id;
+  if (content.recurrence === 'none') await stopSeries(write, previous.seriesId);
+  else await replaceSchedule(write, previous.seriesId, previous.date, content);
+  return previous.seriesId;
 }
 
 export async function resumeSeriesStoppedBy(write: GroupWrite, expense: Expense): Promise<void> {

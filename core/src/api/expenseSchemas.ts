@@ -126,7 +126,7 @@ export const revisionListSchema = z.object({ revisions: z.array(expenseRevisionS
 export type RevisionList = z.infer<typeof revisionListSchema>;
 
 const timeZoneSchema = createTextSchema(1, 64).describe(
-  'IANA time zone in which a recurring bill becomes due.',
+  'IANA time zone in which a recurring bill becomes due. An unknown one counts as UTC.',
 );
 
 const seriesScopeSchema = z

@@ -1,9 +1,10 @@
 import type { Expense, ExpenseContent, RecurringSeries } from '../api/expenseSchemas.ts';
 import { countDueCopies } from './countDueCopies.ts';
 import { getNextDueDate } from './getNextDueDate.ts';
+import { rescheduleSeries } from './rescheduleSeries.ts';
 
 export interface SchedulePreview {
-  /** The copies that the server creates at once. Only a new series gets any. */
+  /** The copies that the server creates at once. */
   pastCopyCount: number;
   nextDueDate: string;
 }
@@ -19,8 +20,15 @@ export function previewSchedule(
   if (recurrence === 'none') return null;
 
   const series = groupSeries.find(({ id }) => id === edited?.seriesId);
-  if (series?.nextDueDate && series.template.recurrence === recurrence && edited?.date === date)
-    return { pastCopyCount: 0, nextDueDate: series.nextDueDate };
+  if (edited && series) {
+    const { nextDueDate } = rescheduleSeries(series, edited.date, schedule, today);
+    if (nextDueDate > today || date === edited.date) return { pastCopyCount: 0, nextDueDate };
+    const createdCopyCount = countDueCopies(date, recurrence, nextDueDate) - 1;
+    return {
+      pastCopyCount: countDueCopies(date, recurrence, today) - createdCopyCount,
+      nextDueDate: getNextDueDate(schedule, today),
+    };
+  }
 
   const startsSeries = !edited || (edited.seriesId === null && edited.recurrence === 'none');
   return {

@@ -56,7 +56,22 @@ describe('previewSchedule', () => {
     });
   });
 
-  it('adds no past copy when a series is rescheduled', () => {
+  it.each([
+    ['2027-02-05', 1, '2027-04-05'],
+    ['2027-02-20', 0, '2027-03-20'],
+    ['2026-11-05', 0, '2027-04-05'],
+  ])(
+    'gives a February copy moved to %s on March 10 %d past copies',
+    (date, pastCopyCount, nextDueDate) => {
+      expect(
+        previewSchedule({ date, recurrence: 'monthly' }, '2027-03-10', FEBRUARY_COPY, [
+          MONTHLY_SERIES,
+        ]),
+      ).toEqual({ pastCopyCount, nextDueDate });
+    },
+  );
+
+  it('adds no past copy when the recurrence changes', () => {
     expect(
       previewSchedule({ date: '2027-02-28', recurrence: 'weekly' }, '2027-03-10', FEBRUARY_COPY, [
         MONTHLY_SERIES,
