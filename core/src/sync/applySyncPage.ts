@@ -41,10 +41,16 @@ function mergeRows<Row extends { id: string }>(
   compareRows: (left: Row, right: Row) => number,
 ): Row[] {
   if (changedRows.length === 0) return rows;
+  const sortedRows = [...changedRows].sort(compareRows);
+  // A row's sort key never changes, so rows that follow the last one replace none.
+  const lastRow = rows.at(-1);
+  if (!lastRow || sortedRows.every((row) => compareRows(lastRow, row) < 0))
+    return rows.concat(sortedRows);
+
   const changedIds = new Set(changedRows.map(({ id }) => id));
   return rows
     .filter(({ id }) => !changedIds.has(id))
-    .concat(changedRows)
+    .concat(sortedRows)
     .sort(compareRows);
 }
 
