@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { hasErrorCode } from '../api/errors';
 import { logError } from '../platform/logError';
+import { deleteSharedFiles } from '../platform/shareFile';
 import type { Services } from '../services';
 import { parseStoredJson } from '../sync/parseStoredJson';
 import { throwStorageError } from '../sync/StorageError';
@@ -107,7 +108,11 @@ export function createSessionManager(services: Services): SessionManager {
         await keyValueStore.listKeys(getAccountKeyPrefix(session.userId)),
       );
       await keyValueStore.writeMany([[PENDING_REVOCATION_KEY, 'true']]);
-      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(logError);
+      await Promise.all([
+        Image.clearMemoryCache(),
+        Image.clearDiskCache(),
+        deleteSharedFiles(),
+      ]).catch(logError);
       await revokeSignedOutSession().catch(logError);
     },
     requestSignIn: closeSessionInAllTabs,
