@@ -265,6 +265,14 @@ describe('adding back', () => {
     const state = await cleo.fetchState();
     expect(state.groups.size).toBe(0);
     expect(state.account.invitations).toMatchObject([{ groupName: 'Flat' }]);
+  });
+
+  it('makes a non-friend who left a placeholder without their address', async () => {
+    const { ana, cleo, groupId, cleoId } = await createFlat();
+    await requestRemoval(cleo, groupId, cleoId);
+
+    await requestRestore(ana, groupId, cleoId);
+
     expect(await fetchPerson(ana, groupId, cleoId)).toMatchObject({
       userId: null,
       email: null,
