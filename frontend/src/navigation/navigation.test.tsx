@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 import { createUser } from '../../testing/backend';
 import { fillField, press, renderApp } from '../../testing/renderApp';
@@ -89,6 +89,14 @@ describe('a sheet', () => {
 
     expect(searchField).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Group name')).toBeOnTheScreen();
+  });
+
+  it('hides its screen from screen readers', async () => {
+    await openCurrencySheet();
+
+    const nameField = screen.getByLabelText('Group name', { includeHiddenElements: true });
+
+    expect(isHiddenFromAccessibility(nameField)).toBe(true);
   });
 
   it('opens again after it was closed', async () => {

@@ -18,6 +18,7 @@ import {
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
+import { useRegisterOpenSheet } from './openSheetCount';
 import {
   MAX_SHEET_HEIGHT_FRACTION,
   SheetHeader,
@@ -93,6 +94,7 @@ function SheetModal({
 
   useHardwareBack(isOpen, onClose);
   useCloseOnBlur(isOpen, onClose);
+  useRegisterOpenSheet(isOpen);
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;

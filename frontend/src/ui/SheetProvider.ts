@@ -1,1 +1,0 @@
-export { BottomSheetModalProvider as SheetProvider } from '@gorhom/bottom-sheet';
