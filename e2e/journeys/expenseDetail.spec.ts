@@ -77,6 +77,29 @@ test('Group detail shows its first expense at 390×844 without scrolling', async
   await expect(page.getByRole('button', { name: 'Taxi' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the header names the group once its card has scrolled away', async ({ openApp, server }) => {
+  const { ana, group } = await createFlat(server);
+  for (let number = 1; number <= 12; number += 1) await ana.addExpense(group);
+  const page = await openApp(ana, `/group/${group.groupId}`);
+
+  await page.getByText('Total spent').hover();
+  await page.mouse.wheel(0, 400);
+
+  await expect(page.getByRole('heading', { name: 'Flat', exact: true })).toHaveCount(2);
+});
+
+test('the Undo toast stays above the floating button', async ({ openApp, server }) => {
+  const { ana, group } = await createFlat(server);
+  const page = await openApp(ana, `/expense/${await ana.addExpense(group)}`);
+
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  const buttonBox = await page.getByRole('button', { name: 'Add expense' }).boundingBox();
+  await expect
+    .poll(() => page.getByRole('status').evaluate((toast) => toast.getBoundingClientRect().bottom))
+    .toBeLessThan(buttonBox.y);
+});
+
 test('a settled member can be removed once future rent excludes them', async ({
   openApp,
   server,

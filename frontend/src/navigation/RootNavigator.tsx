@@ -1,17 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { ProfileSetupScreen } from '../features/auth/ProfileSetupScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { VerifyCodeScreen } from '../features/auth/VerifyCodeScreen';
 import { ProGate } from '../features/pro/ProGate';
 import { useSignInStage } from '../session/useSignInStage';
-import { FONT_FAMILIES, SPACING } from '../theme/tokens';
-import { usePageGutter } from '../ui/usePageGutter';
+import { FONT_FAMILIES } from '../theme/tokens';
 import type { RootParams, SignedInParams } from './routes';
 import { PRO_SCREEN_NAMES, SIGNED_IN_SCREENS } from './signedInScreens';
 import { TabNavigator } from './TabNavigator';
+import { useWebHeaderOptions } from './useWebHeaderOptions';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -25,7 +24,7 @@ const SIGNED_IN_ENTRIES = Object.entries(SIGNED_IN_SCREENS) as [
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const stage = useSignInStage();
-  const headerPadding = usePageGutter() - SPACING.md;
+  const webHeaderOptions = useWebHeaderOptions();
 
   return (
     <Stack.Navigator
@@ -34,13 +33,7 @@ export function RootNavigator(): ReactNode {
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
         headerTitleStyle: { fontFamily: FONT_FAMILIES.heading, fontSize: 18 },
-        // Aligns the header's icons with the page's column. A phone's header is a native view.
-        ...Platform.select({
-          web: {
-            headerLeftContainerStyle: { paddingStart: headerPadding },
-            headerRightContainerStyle: { paddingEnd: headerPadding },
-          },
-        }),
+        ...webHeaderOptions,
       }}
     >
       {stage === 'signedOut' && (
