@@ -91,7 +91,7 @@ function EffectLayout({
   return (
     <>
       {children}
-      <Row wraps gap="xs" justify="flex-end">
+      <Row wraps gap="xs">
         {badges}
         <Row wraps gap="xs" align="baseline" justify="flex-end" style={styles.wideEffect}>
           {effect}

@@ -23,11 +23,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: TOUCH_TARGET_SIZE / 2,
   },
+  compact: { paddingHorizontal: SPACING.sm },
   selected: { backgroundColor: colors.primary },
 }));
 
@@ -38,6 +40,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompact = options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -48,7 +51,7 @@ export function Segments<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isCompact && styles.compact, isSelected && styles.selected]}
           >
             <AppText
               variant="chip"

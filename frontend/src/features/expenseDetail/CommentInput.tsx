@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: 0,
     maxHeight: 120,
+    paddingVertical: 15,
     // A browser's text area otherwise has two lines, whatever its text.
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
