@@ -92,7 +92,7 @@ test('editing a recurring bill is accessible', async ({ openApp, server }) => {
   await checkScreen(page, 'expense-form-shares');
 
   await page.getByRole('button', { name: t('shared.save') }).click();
-  await page.getByText(t('expenseForm.repeat.singleHint')).waitFor();
+  await page.getByText(t('shared.seriesScope.edit.singleHint')).waitFor();
   await checkScreen(page, 'expense-form-scope');
 });
 

@@ -32,7 +32,7 @@ export function AmountOperatorRow({
       {AMOUNT_OPERATORS.map(({ name, symbol }) => (
         <Touchable
           key={name}
-          aria-label={t(`expenseForm.operators.${name}`)}
+          aria-label={t(`shared.operators.${name}`)}
           onPress={() => onPressOperator(symbol)}
           style={styles.key}
         >

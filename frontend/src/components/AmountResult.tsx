@@ -21,7 +21,7 @@ export function AmountResult({ text, currency }: { text: string; currency: strin
 
   return (
     <AppText aria-live="polite" variant="rowTitle" color="primary" style={styles.result}>
-      {t('expenseForm.result', { amount: formatMoney(result.amountMinor, currency) })}
+      {t('shared.amountResult', { amount: formatMoney(result.amountMinor, currency) })}
     </AppText>
   );
 }

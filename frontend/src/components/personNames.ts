@@ -15,7 +15,7 @@ export function getPersonLabel(view: GroupView, personId: string): string {
 
 /** Returns undefined for a current member. */
 export function getRemovalLabel(person: Person): string | undefined {
-  return isActivePerson(person) ? undefined : i18n.t('expenseForm.removedPerson.label');
+  return isActivePerson(person) ? undefined : i18n.t('shared.leftGroup');
 }
 
 /** Returns the other person of a private pair, and undefined for a group. */

@@ -1,13 +1,9 @@
 import type { SeriesScope } from '@tallygrove/core/api/expenseSchemas';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { SeriesScopeSheet } from '../../components/SeriesScopeSheet';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSession } from '../../session/SessionContext';
 import type { GroupExpense } from '../../store/selectors';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import { useSheetState } from '../../ui/useSheetState';
 import { deleteExpense } from './expenseCommands';
 
@@ -19,11 +15,9 @@ interface ExpenseDeletion {
 }
 
 export function useExpenseDeletion(entry: GroupExpense, onDeleted?: () => void): ExpenseDeletion {
-  const { t } = useTranslation();
   const session = useSession();
   const sheet = useSheetState();
   const deletion = useAsyncAction(async (seriesScope: SeriesScope) => {
-    sheet.close();
     await deleteExpense(session, entry, seriesScope);
     onDeleted?.();
   });
@@ -33,26 +27,12 @@ export function useExpenseDeletion(entry: GroupExpense, onDeleted?: () => void):
     return { requestDeletion: () => deletion.run('single'), scopeSheet: null };
 
   const scopeSheet = (
-    <Sheet
-      title={t('expenseDetail.deletion.scopeTitle')}
+    <SeriesScopeSheet
+      action="delete"
       isOpen={sheet.isOpen}
       onClose={sheet.close}
-    >
-      <ListRow
-        icon={Trash}
-        color="negative"
-        title={t('expenseDetail.deletion.single')}
-        subtitle={t('expenseDetail.deletion.singleHint')}
-        onPress={() => deletion.run('single')}
-      />
-      <ListRow
-        icon={CalendarX}
-        color="negative"
-        title={t('expenseDetail.deletion.future')}
-        subtitle={t('expenseDetail.deletion.futureHint')}
-        onPress={() => deletion.run('future')}
-      />
-    </Sheet>
+      onSelect={deletion.run}
+    />
   );
   return { requestDeletion: sheet.open, scopeSheet };
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '@tallygrove/core/limits';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { SeriesScopeSheet } from '../../components/SeriesScopeSheet';
 import { validateText } from '../../components/validateText';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
@@ -17,7 +18,6 @@ import { IouFields } from './IouFields';
 import { PayerSection } from './PayerSection';
 import { type EntrySource, isEdit } from './resolveEntrySource';
 import { SeriesEditNotice } from './SeriesEditNotice';
-import { SeriesScopeSheet } from './SeriesScopeSheet';
 import { SplitSection } from './SplitSection';
 import { TargetSheet } from './TargetSheet';
 import { useEntryForm } from './useEntryForm';
@@ -99,7 +99,12 @@ export function EntryForm({ source }: { source: EntrySource }): ReactNode {
         selectedGroupId={view?.group.id}
         onSelect={entry.changeTarget}
       />
-      <SeriesScopeSheet isOpen={scopeSheet.isOpen} onClose={scopeSheet.close} onSelect={save.run} />
+      <SeriesScopeSheet
+        action="edit"
+        isOpen={scopeSheet.isOpen}
+        onClose={scopeSheet.close}
+        onSelect={save.run}
+      />
     </Screen>
   );
 }

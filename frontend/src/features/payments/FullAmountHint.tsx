@@ -32,7 +32,7 @@ export function FullAmountHint({
       {typedMinor > 0 && remainderMinor >= 0 && (
         <AppText aria-live="polite" variant="caption" color="secondaryText">
           {remainderMinor === 0
-            ? t('friends.settlement.partialHint')
+            ? t('payments.partialHint')
             : t('payments.remainder', { amount: formatMoney(remainderMinor, currency) })}
         </AppText>
       )}
