@@ -13,7 +13,7 @@ export function StatisticTile({ label, ...amount }: Money & { label: string }): 
   return (
     <Card style={styles.tile}>
       <Column accessible role="group" gap="xs">
-        <AppText variant="label" color="secondaryText">
+        <AppText variant="caption" color="secondaryText">
           {label}
         </AppText>
         <MoneyText variant="subheading" {...amount} />

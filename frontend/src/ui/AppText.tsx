@@ -10,7 +10,7 @@ export interface AppTextProps extends TextProps {
 }
 
 const variantStyles = StyleSheet.create(TEXT_STYLES);
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } });
 
 export function AppText({
   variant = 'body',

@@ -8,7 +8,7 @@ import { usePageGutter } from './usePageGutter';
 export const FLOATING_BUTTON_CLEARANCE = 56 + SPACING.md;
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', bottom: SPACING.md },
+  anchor: { position: 'absolute', bottom: SPACING.md, maxWidth: '80%' },
   button: { boxShadow: FLOATING_SHADOW },
 });
 
