@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { buildApp } from './app.ts';
+import { ConfigError } from './config.ts';
 import { createDatabase } from './db/database.ts';
 import { migrateDatabase } from './db/migrateDatabase.ts';
 import type { Dependencies, Services, Settings } from './dependencies.ts';
@@ -39,7 +40,10 @@ export async function startServer({
   const changeHub = createChangeHub(pool, logger);
   const dependencies = { ...services, settings, logger, pool, db: createDatabase(pool), changeHub };
   const app = await buildApp(dependencies);
-  const url = await app.listen({ host, port });
+  await app.ready();
+  const url = await app.listen({ host, port }).catch((error: unknown) => {
+    throw new ConfigError(`Cannot listen on ${host}:${port} (${String(error)})`);
+  });
   const worker = await startWorker(dependencies);
 
   return {

@@ -167,3 +167,12 @@ it('accepts writes and creates recurring bills while SMTP and push do not answer
 
   await expect.poll(() => fetchExpenseIds(ana, group), POLL_OPTIONS).toHaveLength(12);
 });
+
+it('exits with the address when its port is in use', async () => {
+  const { server } = await startInstance();
+  const { host, port } = new URL(server.url);
+
+  await expect(startServerProcess(server.databaseUrl, { PORT: port })).rejects.toThrow(
+    `Cannot listen on ${host}`,
+  );
+});
