@@ -1,7 +1,7 @@
 import fastifyCors from '@fastify/cors';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyRateLimit from '@fastify/rate-limit';
 import { DomainError } from '@tallygrove/core/errors';
+import helmet from 'helmet';
 import type { Settings } from '../dependencies.ts';
 import type { App } from './appTypes.ts';
 import { assertValueCount } from './assertValueCount.ts';
@@ -18,7 +18,8 @@ export async function registerSecurityPlugins(
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
 
-  await app.register(fastifyHelmet, {
+  // @fastify/helmet would rebuild and validate this policy for every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'same-site' },
     contentSecurityPolicy: {
       directives: {
@@ -29,6 +30,9 @@ export async function registerSecurityPlugins(
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
 
   // Limits per account are counted in PostgreSQL. This one stops a client that tries many accounts.
   if (authRequestsPerMinute) {
