@@ -6,10 +6,20 @@ import {
   createTestPerson,
 } from '../../testing/factories.ts';
 import { buildCsvLayout } from './buildCsvLayout.ts';
-import { formatCsvHeader, formatCsvRows, generateCsvChunks } from './formatCsv.ts';
+import { buildCsvTable, formatCsvHeader, formatCsvRows, generateCsvChunks } from './formatCsv.ts';
 
 const GROUP_SCOPE = { type: 'group', groupId: 'group' } as const;
 const layout = buildCsvLayout([createTestGroupData()], GROUP_SCOPE);
+
+describe('buildCsvTable', () => {
+  it('returns the cells of the file without quoting', () => {
+    const expense = createTestExpense({ description: 'Käse, "alt"' });
+    expect(buildCsvTable([expense], layout, 'semicolon')).toEqual([
+      ['Date', 'Description', 'Category', 'Cost', 'Currency', 'A', 'B', 'C'],
+      ['2027-01-05', 'Käse, "alt"', 'Other', '10,00', 'USD', '5,00', '-5,00', '0,00'],
+    ]);
+  });
+});
 
 describe('formatCsvHeader', () => {
   it('writes a byte-order mark, quoted headers and CRLF', () => {

@@ -78,14 +78,30 @@ function buildCells(expense: CsvExpense, layout: CsvLayout, decimalMark: Decimal
   return cells;
 }
 
-/** Returns the start of the file: the byte-order mark and the header line. */
-export function formatCsvHeader(layout: CsvLayout, separator: CsvSeparator): string {
-  const headers = [
+function buildHeaderCells(layout: CsvLayout): string[] {
+  return [
     ...FIXED_COLUMNS,
     ...(layout.groupNameById ? [GROUP_COLUMN] : []),
     ...layout.memberNames.map(escapeText),
   ];
-  return BYTE_ORDER_MARK + formatLine(headers, separator);
+}
+
+/** Returns the header and a row for each expense, as a spreadsheet reads them from the file. */
+export function buildCsvTable(
+  expenses: readonly CsvExpense[],
+  layout: CsvLayout,
+  separator: CsvSeparator,
+): string[][] {
+  const { decimalMark } = DIALECTS[separator];
+  const rows = expenses.map((expense) => buildCells(expense, layout, decimalMark));
+  return [buildHeaderCells(layout), ...rows].map((cells) =>
+    cells.map((cell) => cell.replaceAll('""', '"')),
+  );
+}
+
+/** Returns the start of the file: the byte-order mark and the header line. */
+export function formatCsvHeader(layout: CsvLayout, separator: CsvSeparator): string {
+  return BYTE_ORDER_MARK + formatLine(buildHeaderCells(layout), separator);
 }
 
 /** Formats selected and ordered expenses. Every row ends in CRLF, so batches concatenate. */

@@ -1,37 +1,28 @@
 import { buildCsvLayout } from '@tallygrove/core/csv/buildCsvLayout';
-import { type CsvScope, selectCsvExpenses } from '@tallygrove/core/csv/csvScope';
-import { type CsvSeparator, generateCsvChunks } from '@tallygrove/core/csv/formatCsv';
+import { generateCsvChunks } from '@tallygrove/core/csv/formatCsv';
 import { getCsvFileName } from '@tallygrove/core/csv/getCsvFileName';
-import { type DateRange, getToday } from '@tallygrove/core/dates/calendarDate';
+import { getToday } from '@tallygrove/core/dates/calendarDate';
 import Download from 'lucide-react-native/icons/download';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { CSV_FILE_TYPE } from '../../platform/fileTypes';
 import { shareGeneratedFile } from '../../platform/shareFile';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { useExportedGroups } from './useExportedGroups';
+import { type ExportOptions, useExportContent } from './useExportContent';
 
 interface ExportFooterProps {
-  scope: CsvScope;
-  dateRange: DateRange;
-  separator: CsvSeparator;
+  options: ExportOptions;
+  emptyMessage: string;
   onExported: () => void;
 }
 
-export function ExportFooter({
-  scope,
-  dateRange,
-  separator,
-  onExported,
-}: ExportFooterProps): ReactNode {
+export function ExportFooter({ options, emptyMessage, onExported }: ExportFooterProps): ReactNode {
   const { t } = useTranslation();
-  const groups = useExportedGroups(scope);
-  const expenses = useMemo(() => selectCsvExpenses(groups, dateRange), [groups, dateRange]);
-  const hasDateRange = dateRange.from !== null || dateRange.to !== null;
-  const hasRows = expenses.length > 0;
+  const { scope, separator } = options;
+  const { groups, expenses } = useExportContent(options);
+  const isEmpty = expenses.length === 0;
 
   const exportFile = useAsyncAction(async () => {
     await shareGeneratedFile({
@@ -44,18 +35,12 @@ export function ExportFooter({
 
   return (
     <>
-      <ErrorNotice message={exportFile.errorMessage} />
-      {hasRows && hasDateRange && <Notice message={t('csv.export.partialRange')} />}
-      {!hasRows && (
-        <Notice message={t(hasDateRange ? 'csv.export.noRowsInRange' : 'csv.export.noRows')} />
-      )}
-      <Button
-        isLarge
+      {isEmpty && <Notice message={emptyMessage} />}
+      <SubmitFooter
         icon={Download}
         label={t('csv.export.submit', { count: expenses.length })}
-        onPress={exportFile.run}
-        isBusy={exportFile.isRunning}
-        disabled={!hasRows}
+        action={exportFile}
+        disabled={isEmpty}
       />
     </>
   );

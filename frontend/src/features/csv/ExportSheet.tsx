@@ -1,15 +1,16 @@
 import type { CsvScope } from '@tallygrove/core/csv/csvScope';
-import { CSV_SEPARATORS, type CsvSeparator } from '@tallygrove/core/csv/formatCsv';
+import type { CsvSeparator } from '@tallygrove/core/csv/formatCsv';
 import { UNBOUNDED_DATE_RANGE } from '@tallygrove/core/dates/calendarDate';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateRangeFields } from '../../components/DateRangeFields';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Field } from '../../ui/Field';
 import { Column } from '../../ui/layout';
-import { Segments } from '../../ui/Segments';
 import { Sheet } from '../../ui/Sheet';
 import { ExportFooter } from './ExportFooter';
-import { ExportSummary } from './ExportSummary';
+import { ExportPreview } from './ExportPreview';
+import { SeparatorField } from './SeparatorField';
 
 interface ExportSheetProps {
   scope: CsvScope;
@@ -25,34 +26,28 @@ export function ExportSheet({ scope, isOpen, onClose }: ExportSheetProps): React
   const { t } = useTranslation();
   const [dateRange, setDateRange] = useState(UNBOUNDED_DATE_RANGE);
   const [separator, setSeparator] = useState<CsvSeparator>('comma');
+  const options = { scope, dateRange, separator };
+  const hasDateRange = dateRange.from !== null || dateRange.to !== null;
+  const emptyMessage = t(hasDateRange ? 'csv.export.noRowsInRange' : 'csv.export.noRows');
 
   return (
     <Sheet
+      isTall
       title={t('csv.export.title')}
       isOpen={isOpen}
       onClose={onClose}
-      footer={
-        <ExportFooter
-          scope={scope}
-          dateRange={dateRange}
-          separator={separator}
-          onExported={onClose}
-        />
-      }
+      footer={<ExportFooter options={options} emptyMessage={emptyMessage} onExported={onClose} />}
     >
       <Column gap="md">
-        <ExportSummary scope={scope} />
-        <DateRangeFields value={dateRange} onChange={setDateRange} />
-        <Field label={t('csv.export.separator')} hint={t(`csv.export.separatorHints.${separator}`)}>
-          <Segments
-            label={t('csv.export.separator')}
-            options={CSV_SEPARATORS.map((value) => ({
-              value,
-              label: t(`csv.export.separators.${value}`),
-            }))}
-            value={separator}
-            onChange={setSeparator}
-          />
+        <OfflineNotice message={t('csv.export.offline')} />
+        <ExportPreview options={options} />
+        <SeparatorField value={separator} onChange={setSeparator} />
+        <Field
+          hidesLabel
+          label={t('shared.dateRange.label')}
+          hint={hasDateRange ? t('csv.export.partialRange') : undefined}
+        >
+          <DateRangeFields value={dateRange} onChange={setDateRange} />
         </Field>
       </Column>
     </Sheet>

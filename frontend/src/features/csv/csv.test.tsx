@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Axios, AxiosError } from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { uuidv7 } from 'uuidv7';
 import { createUser } from '../../../testing/backend';
@@ -13,8 +14,15 @@ import { openSyncEngine } from '../../sync/openSyncEngine';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, getLocales: jest.fn(localization.getLocales) };
+});
+
+const [DEVICE_LOCALE] = getLocales();
 
 beforeEach(() => {
+  jest.mocked(getLocales).mockReturnValue([DEVICE_LOCALE]);
   jest.mocked(shareAsync).mockReset();
 });
 
@@ -27,8 +35,9 @@ describe('export', () => {
     await ana.addExpense(group, { description: 'Rent', date: '2020-01-06' });
     const id = await ana.addExpense(group, { description: 'Deleted' });
     await ana.mutate({ type: 'deleteExpense', id, groupId, baseVersion: 1, seriesScope: 'single' });
-    await renderApp(ana, `/group/${groupId}`);
+    const device = await renderApp(ana, `/group/${groupId}`);
     await press('Export');
+    return device;
   }
 
   async function createOfflineDevice(testUser, pendingMutation) {
@@ -79,6 +88,32 @@ describe('export', () => {
     await press('Export 2 rows');
 
     expect(await readSharedFile()).toContain('"10,00";"USD";"5,00";"-5,00"');
+  });
+
+  it('previews the rows with the chosen separator', async () => {
+    await openExportSheet();
+
+    await press('Semicolon', 'radio');
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Preview of the first rows')).toHaveTextContent(/Cost10,00/),
+    );
+  });
+
+  it('suggests semicolons on a device with decimal commas', async () => {
+    jest.mocked(getLocales).mockReturnValue([{ ...DEVICE_LOCALE, languageTag: 'en-DE' }]);
+
+    await openExportSheet();
+
+    expect(await screen.findByText(/Choose Semicolon/)).toBeOnTheScreen();
+  });
+
+  it('warns of missing changes while offline', async () => {
+    const device = await openExportSheet();
+
+    device.setOffline(true);
+
+    expect(await screen.findByText(/latest changes may be missing/)).toBeOnTheScreen();
   });
 
   it('includes a pending expense while offline', async () => {
@@ -166,7 +201,6 @@ describe('import', () => {
   it('creates the group with the entered name', async () => {
     const ana = await chooseFile(HEADER + VALID_ROW);
 
-    await press(/Ana/, 'radio');
     await fillField('Group name', 'Porto');
     await press('Import 1 row');
     await screen.findByText('Dinner');
@@ -176,8 +210,14 @@ describe('import', () => {
     ]);
   });
 
-  it('requires the choice of a member', async () => {
+  it("preselects the member who has the user's name", async () => {
     await chooseFile(HEADER + VALID_ROW);
+
+    expect(await screen.findByRole('radio', { name: /Ana/ })).toBeChecked();
+  });
+
+  it("requires the choice of a member when none has the user's name", async () => {
+    await chooseFile(HEADER.replace('Ana', 'Annie') + VALID_ROW);
 
     await press('Import 1 row');
 
@@ -194,7 +234,6 @@ describe('import', () => {
   it('does not skip an invalid row by default', async () => {
     await chooseFile(HEADER + VALID_ROW + ZERO_COST_ROW);
 
-    await press(/Ana/, 'radio');
     await press('Import 1 row');
 
     expect(await screen.findByText(/Choose to import without them/)).toBeOnTheScreen();
@@ -203,7 +242,6 @@ describe('import', () => {
   it('imports the valid rows when the user chooses to skip the others', async () => {
     await chooseFile(HEADER + VALID_ROW + ZERO_COST_ROW);
 
-    await press(/Ana/, 'radio');
     await press(/Import without this line/, 'checkbox');
     await press('Import 1 row');
 
@@ -237,7 +275,6 @@ describe('import', () => {
   it('creates no second group on a retry after a lost response', async () => {
     dropFirstImportResponse();
     const ana = await chooseFile(HEADER + VALID_ROW);
-    await press(/Ana/, 'radio');
     await press('Import 1 row');
     await screen.findByText(/Can’t reach Tallygrove/);
 

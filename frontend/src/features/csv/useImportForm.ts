@@ -4,6 +4,7 @@ import type { CsvImportSummary } from '@tallygrove/core/csv/summarizeCsvImport';
 import type { GroupType } from '@tallygrove/core/groups/groupTypes';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { normalizeSearchText } from '../../components/normalizeSearchText';
 import { showErrorToast, useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSession } from '../../session/SessionContext';
@@ -27,6 +28,11 @@ interface ImportForm {
   errorMessage: string | undefined;
 }
 
+function findMemberIndex(memberNames: string[], userName: string): number | undefined {
+  const memberIndex = memberNames.map(normalizeSearchText).indexOf(normalizeSearchText(userName));
+  return memberIndex === -1 ? undefined : memberIndex;
+}
+
 export function useImportForm(file: CsvFile, summary: CsvImportSummary): ImportForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +40,12 @@ export function useImportForm(file: CsvFile, summary: CsvImportSummary): ImportF
   const user = useUser();
   const { progress, sendImport } = useImportRequest();
   const { control, handleSubmit, formState } = useForm<ImportFormValues>({
-    defaultValues: { name: suggestGroupName(file.name), type: 'other', skipsInvalidLines: false },
+    defaultValues: {
+      name: suggestGroupName(file.name),
+      type: 'other',
+      importerIndex: findMemberIndex(file.memberNames, user.name),
+      skipsInvalidLines: false,
+    },
   });
   const { errors, dirtyFields } = formState;
   // A running import continues after the screen closes, so leaving then discards nothing.
