@@ -20,6 +20,12 @@ test('sign-in screens are accessible', async ({ openApp }) => {
   await checkScreen(page, 'sign-in-code');
 });
 
+test('sign-in mentions the invitation of an invite link', async ({ openApp }) => {
+  const page = await openApp(undefined, '/join/ABCD2345');
+  await page.getByText(t('auth.invitedMessage')).waitFor();
+  await checkScreen(page, 'sign-in-invited');
+});
+
 test('profile setup is accessible', async ({ openApp, server }) => {
   const page = await openApp(await server.createUser({ name: '' }));
   await page.getByText(t('auth.setupMessage')).waitFor();

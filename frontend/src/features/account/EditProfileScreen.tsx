@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
 import { AvatarEditor } from '../photos/AvatarEditor';
 import { saveProfile } from './saveProfile';
+import { UserNameField } from './UserNameField';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation();
@@ -39,15 +40,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <Column align="center">
         <AvatarEditor />
       </Column>
-      <FormTextField
+      <UserNameField
         control={control}
         name="name"
-        rules={{ validate: (name) => name.trim() !== '' || t('auth.nameRequired') }}
-        label={t('auth.name')}
         hint={t('account.profile.nameHint')}
-        maxLength={LIMITS.nameLength}
-        autoComplete="name"
-        autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('paymentDetails')}

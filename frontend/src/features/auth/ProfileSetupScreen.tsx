@@ -1,17 +1,16 @@
-import { LIMITS } from '@tallygrove/core/limits';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CurrencyField } from '../../components/CurrencyField';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { getDeviceCurrency } from '../../i18n/deviceLocale';
 import { getCurrentLanguage } from '../../i18n/i18n';
 import { useSession, useSessionManager } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
-import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { saveProfile } from '../account/saveProfile';
+import { UserNameField } from '../account/UserNameField';
 import { AuthHeading } from './AuthHeading';
 import { BrandCard } from './BrandCard';
 
@@ -29,34 +28,10 @@ export function ProfileSetupScreen(): ReactNode {
   const submit = useAsyncAction(() => submitForm(), 'inline');
 
   return (
-    <Screen
-      frame="full"
-      footer={
-        <>
-          <Button
-            isLarge
-            label={t('shared.continue')}
-            onPress={submit.run}
-            isBusy={submit.isRunning}
-          />
-          <Button variant="ghost" label={t('auth.useAnotherEmail')} onPress={signOut.run} />
-        </>
-      }
-    >
+    <Screen frame="full" footer={<SubmitFooter label={t('shared.continue')} action={submit} />}>
       <BrandCard />
       <AuthHeading title={t('auth.setupTitle')} message={t('auth.setupMessage')} />
-      <ErrorNotice message={submit.errorMessage} />
-      <FormTextField
-        control={control}
-        name="name"
-        rules={{ validate: (name) => name.trim() !== '' || t('auth.nameRequired') }}
-        label={t('auth.name')}
-        maxLength={LIMITS.nameLength}
-        autoFocus
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <UserNameField control={control} name="name" autoFocus returnKeyType="done" />
       <Controller
         control={control}
         name="defaultCurrency"
@@ -68,6 +43,7 @@ export function ProfileSetupScreen(): ReactNode {
           />
         )}
       />
+      <Button variant="ghost" label={t('auth.useAnotherEmail')} onPress={signOut.run} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
+import { parseInviteCode } from '@tallygrove/core/groups/inviteCode';
 import { isEmailAddress } from '@tallygrove/core/isEmailAddress';
+import { getLinkingURL } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSessionManager } from '../../session/SessionContext';
@@ -15,6 +17,16 @@ import { BrandCard } from './BrandCard';
 import { LegalLinks } from './LegalLinks';
 import { PasswordField } from './PasswordField';
 import { requestSignInCode } from './requestSignInCode';
+
+/** Tells a user who followed an invite link that the invitation opens after sign-in. */
+function SignInHeading(): ReactNode {
+  const { t } = useTranslation();
+  return parseInviteCode(getLinkingURL() ?? '') ? (
+    <AuthHeading title={t('invitations.join.invited')} message={t('auth.invitedMessage')} />
+  ) : (
+    <AuthHeading title={t('auth.title')} message={t('auth.purpose')} />
+  );
+}
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
@@ -38,25 +50,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     <Screen
       frame="full"
       footer={
-        <>
-          <Button
-            isLarge
-            label={t(usesPassword ? 'auth.signIn' : 'auth.sendCode')}
-            onPress={submit.run}
-            isBusy={submit.isRunning}
-          />
-          <Button
-            variant="ghost"
-            label={t(usesPassword ? 'auth.useCode' : 'auth.usePassword')}
-            onPress={() => setUsesPassword(!usesPassword)}
-          />
-        </>
+        <SubmitFooter label={t(usesPassword ? 'auth.signIn' : 'auth.sendCode')} action={submit} />
       }
     >
       <BrandCard />
-      <AuthHeading title={t('auth.title')} message={t('auth.purpose')} />
+      <SignInHeading />
       <Column gap="md">
-        <ErrorNotice message={submit.errorMessage} />
         <FormTextField
           control={control}
           name="email"
@@ -83,6 +82,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             onSubmitEditing={submit.run}
           />
         )}
+        <Button
+          variant="ghost"
+          label={t(usesPassword ? 'auth.useCode' : 'auth.usePassword')}
+          onPress={() => setUsesPassword(!usesPassword)}
+        />
       </Column>
       <Column style={{ marginTop: 'auto' }}>
         <LegalLinks />

@@ -39,26 +39,24 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
   return (
     <Screen
       footer={
-        <>
-          <Button
-            isLarge
-            label={t('shared.continue')}
-            onPress={() => verify.run(typedCode)}
-            isBusy={verify.isRunning}
-            disabled={typedCode.length < CODE_LENGTH}
-          />
-          <Button
-            variant="ghost"
-            label={t('auth.resendCode')}
-            onPress={resend.run}
-            isBusy={resend.isRunning}
-          />
-        </>
+        <Button
+          isLarge
+          label={t('shared.continue')}
+          onPress={() => verify.run(typedCode)}
+          isBusy={verify.isRunning}
+          disabled={typedCode.length < CODE_LENGTH}
+        />
       }
     >
       <AuthHeading title={t('auth.codeTitle')} message={t('auth.codeMessage', { email })} />
       <CodeInput ref={inputRef} onChange={setTypedCode} onFilled={verify.run} />
       <ErrorNotice message={verify.errorMessage} />
+      <Button
+        variant="ghost"
+        label={t('auth.resendCode')}
+        onPress={resend.run}
+        isBusy={resend.isRunning}
+      />
     </Screen>
   );
 }

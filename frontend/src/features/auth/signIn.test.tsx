@@ -39,6 +39,21 @@ it('saves the currency chosen in profile setup', async () => {
   expect((await newUser.fetchState()).account.user.defaultCurrency).toBe('JPY');
 });
 
+it('mentions the invitation when an invite link opens the app', async () => {
+  await renderApp(undefined, '/join/ABCD2345');
+
+  expect(await screen.findByRole('heading', { name: 'You’re invited' })).toBeOnTheScreen();
+});
+
+it('shows an example for an incomplete email address', async () => {
+  await renderApp();
+
+  await fillField('Email', 'ana@');
+  await press('Email me a code');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/like you@example\.com/);
+});
+
 it('shows an error for a wrong code', async () => {
   await renderApp();
   const code = await requestCode(generateTestEmail());
