@@ -9,7 +9,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { CATEGORY_COLORS, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, useIsLargeText } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Touchable } from '../../ui/Touchable';
 
@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
 export function CategoryRow({ slice, currency, onPress }: CategoryRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
+  // At a large font scale the amounts need the row's whole width.
+  const showsIcons = !useIsLargeText();
   const { categoryId, spentMinor, myShareMinor, fraction } = slice;
   const name = t(`shared.categories.${categoryId}`);
   const percentText = fraction > 0 ? formatPercent(fraction) : undefined;
@@ -38,7 +40,7 @@ export function CategoryRow({ slice, currency, onPress }: CategoryRowProps): Rea
     .join(', ');
   const content = (
     <>
-      <CategoryTile categoryId={categoryId} />
+      {showsIcons && <CategoryTile categoryId={categoryId} />}
       <Column grows gap="xs">
         <Row wraps justify="space-between" style={styles.figures}>
           <AppText variant="strong">{name}</AppText>
@@ -47,15 +49,13 @@ export function CategoryRow({ slice, currency, onPress }: CategoryRowProps): Rea
         <View aria-hidden>
           <ProgressBar label={name} fraction={fraction} fillColor={CATEGORY_COLORS[categoryId]} />
         </View>
-        <Row align="flex-start" justify="space-between">
+        <Row wraps justify="space-between" style={styles.figures}>
           <AppText variant="caption" color="secondaryText">
             {shareText}
           </AppText>
-          <Column>
-            <AppText variant="caption" color="secondaryText">
-              {percentText}
-            </AppText>
-          </Column>
+          <AppText variant="caption" color="secondaryText">
+            {percentText}
+          </AppText>
         </Row>
       </Column>
     </>
@@ -70,7 +70,7 @@ export function CategoryRow({ slice, currency, onPress }: CategoryRowProps): Rea
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
       {content}
-      <Icon icon={ChevronRight} color="secondaryText" />
+      {showsIcons && <Icon icon={ChevronRight} color="secondaryText" />}
     </Touchable>
   );
 }

@@ -5,7 +5,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletedGroupScreen } from '../../components/DeletedGroupScreen';
 import { EmptyRangeState } from '../../components/EmptyRangeState';
-import { getGroupTitle } from '../../components/personNames';
 import { TotalsFilterChips } from '../../components/TotalsFilterChips';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useFilteredTotals } from '../../components/useFilteredTotals';
@@ -28,7 +27,7 @@ function GroupTotals({ view }: { view: GroupView }): ReactNode {
       <StaleDataNotice />
       <TotalsFilterChips {...filters} />
       {totals ? (
-        <TotalsSummary groupTitle={getGroupTitle(view)} totals={totals} />
+        <TotalsSummary view={view} totals={totals} dateRange={filters.dateRange} />
       ) : (
         <EmptyRangeState onShowAllTime={() => filters.onChangeDateRange(UNBOUNDED_DATE_RANGE)} />
       )}

@@ -1,28 +1,33 @@
 import { listCategorySlices } from '@tallygrove/core/charts/listCategorySlices';
+import type { DateRange } from '@tallygrove/core/dates/calendarDate';
 import type { CurrencyTotals } from '@tallygrove/core/totals/calculateTotals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getGroupTitle } from '../../components/personNames';
 import { StatisticTile } from '../../components/StatisticTile';
+import type { GroupView } from '../../store/appStore';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { CategoryRow } from './CategoryRow';
+import { PersonTotalsSection } from './PersonTotalsSection';
 import { TotalCard } from './TotalCard';
 
 const styles = StyleSheet.create({ categories: { paddingVertical: SPACING.sm } });
 
-export function TotalsSummary({
-  groupTitle,
-  totals,
-}: {
-  groupTitle: string;
+interface TotalsSummaryProps {
+  view: GroupView;
   totals: CurrencyTotals;
-}): ReactNode {
+  dateRange: DateRange;
+}
+
+export function TotalsSummary({ view, totals, dateRange }: TotalsSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = totals;
+  const countText = t('totals.expenseCount', { count: totals.expenseCount });
   return (
     <>
       <Column gap="sm">
@@ -30,9 +35,7 @@ export function TotalsSummary({
           label={t('totals.totalSpent')}
           amountMinor={totals.spentMinor}
           currency={currency}
-          caption={[groupTitle, t('totals.expenseCount', { count: totals.expenseCount })].join(
-            ' · ',
-          )}
+          caption={`${getGroupTitle(view)} · ${countText}`}
         />
         <Row wraps align="stretch">
           <StatisticTile
@@ -53,10 +56,11 @@ export function TotalsSummary({
             <CategoryRow key={slice.categoryId} slice={slice} currency={currency} />
           ))}
         </Card>
-        <AppText variant="caption" color="secondaryText">
-          {t('totals.footnote')}
-        </AppText>
       </Section>
+      <PersonTotalsSection view={view} currency={currency} dateRange={dateRange} />
+      <AppText variant="caption" color="secondaryText">
+        {t('totals.footnote')}
+      </AppText>
     </>
   );
 }
