@@ -26,6 +26,7 @@ interface BudgetCardProps {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  status: { rowGap: 0 },
   editButton: { marginRight: -SPACING.md },
 });
 
@@ -49,7 +50,7 @@ export function BudgetCard({ progress, onOpenExpenses, onEdit }: BudgetCardProps
         onPress={onOpenExpenses}
       />
       <ProgressBar label={category} fraction={fraction} color={color} />
-      <Row justify="space-between">
+      <Row wraps justify="space-between" style={styles.status}>
         <AppText variant="chip" color={color}>
           {t(status === 'exceeded' ? 'charts.budgets.exceeded' : 'charts.budgets.remaining', {
             amount: formatMoney(Math.abs(remainingMinor), currency),

@@ -16,8 +16,8 @@ import { OptionSheet } from '../../ui/OptionSheet';
 import { SelectField } from '../../ui/SelectField';
 import { Sheet } from '../../ui/Sheet';
 import { useSheetState } from '../../ui/useSheetState';
-import { useCategoryOptions } from '../search/useCategoryOptions';
 import { type BudgetForm, type BudgetFormOptions, useBudgetForm } from './useBudgetForm';
+import { useCategoryOptions } from './useCategoryOptions';
 
 function BudgetKeyFields({
   form: { control, validateUniqueKey },

@@ -3,7 +3,7 @@ import type { CategorySlice } from '@tallygrove/core/charts/listCategorySlices';
 import type { CategoryId } from '@tallygrove/core/expenses/expenseEnums';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { MoneyText } from '../../components/MoneyText';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -18,16 +18,12 @@ import {
 import { AppText } from '../../ui/AppText';
 import { Column, useIsLargeText } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
+import { findDonutSlice, INNER_RADIUS, OUTER_RADIUS } from './findDonutSlice';
 
-const OUTER_RADIUS = 110;
-const INNER_RADIUS = 82;
 /** The longest amounts that fit inside the ring in each text style. */
 const MAX_HEADING_LENGTH = 9;
 const MAX_ROW_TITLE_LENGTH = 15;
 const MAX_INNER_LENGTH = 19;
-
-/** On the web the library's hit test ignores the scroll offset, and so reports the wrong slice. */
-const SUPPORTS_SLICE_PRESS = Platform.OS !== 'web';
 
 interface CategoryDonutProps {
   slices: CategorySlice[];
@@ -37,6 +33,7 @@ interface CategoryDonutProps {
 }
 
 const styles = StyleSheet.create({
+  ring: { width: 2 * OUTER_RADIUS, height: 2 * OUTER_RADIUS },
   total: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', borderRadius: RADII.field },
   innerTotal: { position: 'absolute', width: 2 * INNER_RADIUS - SPACING.sm },
 });
@@ -62,12 +59,21 @@ export function CategoryDonut({
     .map(({ categoryId, spentMinor }) => ({
       value: spentMinor,
       color: CATEGORY_COLORS[categoryId],
-      onPress: SUPPORTS_SLICE_PRESS ? () => onPressCategory(categoryId) : undefined,
     }));
+
+  // The library's own hit test ignores the scroll offset on the web, and so reports the wrong slice.
+  function handleRingPress({ nativeEvent }: GestureResponderEvent): void {
+    const slice = findDonutSlice(slices, nativeEvent.locationX, nativeEvent.locationY);
+    if (slice) onPressCategory(slice.categoryId);
+  }
 
   return (
     <Column align="center" justify="center" gap="sm">
-      <View accessibilityElementsHidden importantForAccessibility="no-hide-descendants">
+      <View
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        style={styles.ring}
+      >
         <PieChart
           donut
           data={pieItems.length > 0 ? pieItems : [{ value: 1, color: colors.border }]}
@@ -76,6 +82,11 @@ export function CategoryDonut({
           innerCircleColor={colors.card}
           strokeColor={colors.card}
           strokeWidth={2}
+        />
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleRingPress}
+          style={StyleSheet.absoluteFill}
         />
       </View>
       <Touchable onPress={onPressTotal} style={[styles.total, isTotalInside && styles.innerTotal]}>

@@ -2,7 +2,7 @@ import type { AmountRange } from '@tallygrove/core/search/searchFilters';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { CurrencyField } from '../../components/CurrencyField';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
@@ -15,15 +15,18 @@ import {
   validateUpperBound,
 } from './amountRangeInput';
 
+/** Multiplied by the font scale, so that the fields stack when the text is large. */
+const MIN_FIELD_WIDTH = 130;
+
 interface AmountRangeFormProps {
   initialRange: AmountRange;
   onSubmit: (range: AmountRange | null) => void;
 }
 
-const styles = StyleSheet.create({ bound: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });
-
 export function AmountRangeForm({ initialRange, onSubmit }: AmountRangeFormProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const boundStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const { control, handleSubmit, setFocus } = useForm<AmountRangeInput>({
     defaultValues: toAmountRangeInput(initialRange),
   });
@@ -32,7 +35,7 @@ export function AmountRangeForm({ initialRange, onSubmit }: AmountRangeFormProps
   return (
     <Column gap="md">
       <Row wraps align="flex-start">
-        <Column style={styles.bound}>
+        <Column style={boundStyle}>
           <FormTextField
             control={control}
             name="minText"
@@ -44,7 +47,7 @@ export function AmountRangeForm({ initialRange, onSubmit }: AmountRangeFormProps
             onSubmitEditing={() => setFocus('maxText')}
           />
         </Column>
-        <Column style={styles.bound}>
+        <Column style={boundStyle}>
           <FormTextField
             control={control}
             name="maxText"

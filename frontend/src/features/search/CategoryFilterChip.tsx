@@ -7,7 +7,7 @@ import { Chip } from '../../ui/Chip';
 import { IconCircle } from '../../ui/IconCircle';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { useSheetState } from '../../ui/useSheetState';
-import { useCategoryOptions } from './useCategoryOptions';
+import { useCategoryOptions } from '../charts/useCategoryOptions';
 
 interface CategoryFilterChipProps {
   value: CategoryId | null;

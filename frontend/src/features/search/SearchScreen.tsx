@@ -24,7 +24,7 @@ import { useSearchResults } from './useSearchResults';
 
 const useStyles = createThemedStyles((colors) => ({
   page: { backgroundColor: colors.page },
-  status: { minHeight: TOUCH_TARGET_SIZE },
+  status: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center', rowGap: 0 },
   clearButton: { paddingHorizontal: 0 },
   emptyState: { paddingTop: SPACING.sm },
 }));
@@ -70,7 +70,7 @@ function ExpenseSearch({ groupId, views }: { groupId?: string; views: GroupView[
         onChangeFilters={setFilters}
       />
       {hasExpenses && (
-        <Row justify="space-between" style={[styles.status, { paddingHorizontal }]}>
+        <Row wraps justify="space-between" style={[styles.status, { paddingHorizontal }]}>
           <AppText aria-live="polite" variant="chip" color="secondaryText">
             {t('search.matchCount', { count: matches.length })}
           </AppText>
