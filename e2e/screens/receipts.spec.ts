@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallygrove/core/limits';
 import { checkScreen } from '../support/checkScreen.ts';
 import { choosePhoto } from '../support/choosePhoto.ts';
-import { test } from '../support/fixtures.ts';
+import { expect, test } from '../support/fixtures.ts';
 import { t } from '../support/translate.ts';
 
 test('a scanned receipt and its sheets are accessible', async ({ openApp, server }) => {
@@ -33,7 +33,7 @@ test('a scanned receipt and its sheets are accessible', async ({ openApp, server
   await getButton(t('receipts.assign.apply')).click();
 
   await page.getByRole('button', { name: t('shared.save'), exact: true }).click();
-  await page.waitForURL('**/expense/*');
+  await expect(page).toHaveURL(/\/expense\//);
   await getButton(t('receipts.view')).evaluate((button) =>
     button.scrollIntoView({ block: 'center' }),
   );

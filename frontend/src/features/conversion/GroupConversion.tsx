@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ConvertGroupRequest } from '@tallygrove/core/api/fxSchemas';
 import {
   hasPaymentInCurrency,
   listConvertibleCurrencies,
@@ -8,9 +7,6 @@ import {
 import Coins from 'lucide-react-native/icons/coins';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../../api/errors';
-import type { Session } from '../../session/openSession';
-import { requestAndSync } from '../../session/requestAndSync';
 import { useSession } from '../../session/SessionContext';
 import type { GroupView } from '../../store/appStore';
 import { Chip } from '../../ui/Chip';
@@ -20,32 +16,8 @@ import { Field } from '../../ui/Field';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { ConversionForm } from './ConversionForm';
-import type { ReadyPreview } from './useConversionPreview';
+import { sendConversion } from './sendConversion';
 import { useFrozenValue } from './useFrozenValue';
-
-const CONVERSION_TIMEOUT_MS = 60_000;
-
-async function sendConversion(
-  session: Session,
-  groupId: string,
-  fromCurrency: string,
-  { conversion, converted }: ReadyPreview,
-): Promise<void> {
-  const baseVersions = Object.fromEntries(converted.map(({ id, version }) => [id, version]));
-  const data: ConvertGroupRequest = { ...conversion, fromCurrency, baseVersions };
-  try {
-    await requestAndSync(session, {
-      method: 'POST',
-      url: `/groups/${groupId}/conversions`,
-      data,
-      timeout: CONVERSION_TIMEOUT_MS,
-    });
-  } catch (error) {
-    // The refusal can be caused by a change that this device has yet to fetch.
-    if (error instanceof ApiError) await session.engine.sync();
-    throw error;
-  }
-}
 
 function NoConversionScreen({
   title,

@@ -7,7 +7,7 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Field } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Row, useIsLargeText } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 
 interface GroupTypeFieldProps {
@@ -34,19 +34,21 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wide: { minWidth: '45%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
 
 function GroupTypeTile({ type, isSelected, onPress }: GroupTypeTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, isLargeText && styles.wide, isSelected && styles.selected]}
     >
       <Icon icon={GROUP_TYPE_ICONS[type]} size={22} color={color} />
       <AppText variant="chip" color={color}>

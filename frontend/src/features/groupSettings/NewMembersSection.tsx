@@ -8,6 +8,7 @@ import { useAppState, useUser } from '../../store/hooks';
 import { selectFriends } from '../../store/selectors';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
@@ -40,20 +41,21 @@ export function NewMembersSection({ input, people, onChange }: NewMembersSection
           trailing={<Badge label={t('groupSettings.members.creator')} />}
         />
         {people.map((person) => (
-          <ListRow
-            key={person.id}
-            title={person.name}
-            subtitle={person.email ? formatWrappingEmail(person.email) : undefined}
-            leading={<PersonAvatar person={{ ...person, avatarUrl: getAvatarUrl(person) }} />}
-            trailing={
-              <IconButton
-                icon={X}
-                color="secondaryText"
-                label={t('groupSettings.members.removeLabel', { name: person.name })}
-                onPress={() => onChange(people.filter(({ id }) => id !== person.id))}
+          <Row key={person.id}>
+            <Column grows>
+              <ListRow
+                title={person.name}
+                subtitle={person.email ? formatWrappingEmail(person.email) : undefined}
+                leading={<PersonAvatar person={{ ...person, avatarUrl: getAvatarUrl(person) }} />}
               />
-            }
-          />
+            </Column>
+            <IconButton
+              icon={X}
+              color="secondaryText"
+              label={t('groupSettings.members.removeLabel', { name: person.name })}
+              onPress={() => onChange(people.filter(({ id }) => id !== person.id))}
+            />
+          </Row>
         ))}
       </RowGroup>
       <AddMemberFields

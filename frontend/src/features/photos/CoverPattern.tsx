@@ -33,7 +33,7 @@ const LAYERS_BY_GROUP_TYPE: Record<GroupType, string[]> = {
     `M240 180V74h9V62h10V50h20v12h10v12h9v106z${drawWindows([253, 275], [86, 114, 142])}`,
     `M186 180V98l30-28 30 28v82z${drawWindows([200, 222], [110, 138])}`,
     `M292 180v-74l36-28 14 11V76h9v20l13 10v74z${drawWindows([310, 336], [116, 142])}`,
-    'M-720 180v-10H360v10z',
+    HILLS,
   ],
   trip: [
     drawCircle(226, 62, 18),

@@ -56,7 +56,7 @@ function PhotoSourceOptions({ onClose, onSelect, onRemove }: PhotoSourceOptionsP
       <OfflineNotice message={t('photos.offline')} />
       {isCameraDenied && (
         <>
-          <Notice tone="warning" icon={Lock} message={t('photos.denied.camera')} />
+          <Notice tone="warning" icon={Lock} message={t('photos.cameraDenied')} />
           <Button label={t('photos.openSettings')} onPress={openSettings.run} />
         </>
       )}

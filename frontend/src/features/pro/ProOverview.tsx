@@ -11,7 +11,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { IconCircle } from '../../ui/IconCircle';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, useIsLargeText } from '../../ui/layout';
 import { Logo } from '../../ui/Logo';
 
 /** The screens that have a headline of their own. */
@@ -36,6 +36,7 @@ export function ProOverview(): ReactNode {
   const { t } = useTranslation();
   const route = useRoute();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const headlineId = HEADLINE_SCREEN_NAMES.find((name) => name === route.name) ?? 'general';
   return (
     <>
@@ -45,7 +46,7 @@ export function ProOverview(): ReactNode {
             <AppText variant="label" color="onHeroSecondary">
               {t('pro.name')}
             </AppText>
-            <AppText role="heading" variant="heading" color="onHero">
+            <AppText role="heading" variant={isLargeText ? 'subheading' : 'heading'} color="onHero">
               {t(`pro.headlines.${headlineId}`)}
             </AppText>
           </Column>
