@@ -51,7 +51,7 @@ export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>): React
   const views = useAppState(selectActiveGroups);
   const createFriendship = useCreateFriendship();
   const [method, setMethod] = useState<Method>('email');
-  const { control, handleSubmit, setFocus, clearErrors, formState } = useForm<FriendValues>({
+  const { control, handleSubmit, clearErrors, formState } = useForm<FriendValues>({
     defaultValues: { name: '', email: '' },
   });
   const { allowRemoval } = useDiscardGuard(formState.isDirty);
@@ -103,6 +103,14 @@ export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>): React
         <IconCircle icon={METHOD_ICONS[method]} size={48} />
         <AppText color="secondaryText">{t(`invitations.addFriend.${method}.hint`)}</AppText>
       </Row>
+      {usesEmail && (
+        <InviteeEmailField
+          control={control}
+          name="email"
+          label={t('invitations.addFriend.emailLabel')}
+          onSubmitEditing={submit.run}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -115,18 +123,9 @@ export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>): React
         maxLength={LIMITS.nameLength}
         autoCapitalize="words"
         autoComplete="off"
-        returnKeyType={usesEmail ? 'next' : 'done'}
-        submitBehavior="submit"
-        onSubmitEditing={usesEmail ? () => setFocus('email') : submit.run}
+        returnKeyType="done"
+        onSubmitEditing={submit.run}
       />
-      {usesEmail && (
-        <InviteeEmailField
-          control={control}
-          name="email"
-          label={t('invitations.addFriend.emailLabel')}
-          onSubmitEditing={submit.run}
-        />
-      )}
       <RowGroup>
         <ListRow
           icon={KeyRound}
