@@ -35,9 +35,10 @@ export async function* fetchDriverRows(
   await snapshot.execute(sql`declare batch_cursor no scroll cursor for ${query}`);
   const fetchStatement = sql.raw(`fetch ${batchRowCount} from batch_cursor`);
   while (true) {
-    const [{ rows }] = await Promise.all([snapshot.execute(fetchStatement), pauseBetweenBatches()]);
+    const { rows } = await snapshot.execute(fetchStatement);
     if (rows.length === 0) break;
     yield rows;
+    await pauseBetweenBatches();
   }
   await snapshot.execute(sql`close batch_cursor`);
 }

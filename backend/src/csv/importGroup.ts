@@ -36,13 +36,13 @@ async function createImportedGroup(
   return { groupWrite, personIds: members.map(({ id }) => id) };
 }
 
-function buildExpenseRows(
+async function insertRows(
   write: GroupWrite,
   rows: CsvRow[],
   personIds: string[],
   firstSequence: number,
-): (typeof expenses.$inferInsert)[] {
-  return rows.map((row, rowIndex) => {
+): Promise<void> {
+  const expenseRows = rows.map((row, rowIndex) => {
     const content = buildImportedContent(row, personIds, write.actor.id);
     assertValidContent(content);
     return {
@@ -51,6 +51,7 @@ function buildExpenseRows(
       changeSequence: firstSequence + rowIndex,
     };
   });
+  await insertBatch(write.db, expenses, expenseRows);
 }
 
 /** Creates a group with one expense and revision for each row, and one activity event. */
@@ -68,8 +69,8 @@ export async function importGroup(
   const batchRowCount = Math.ceil(getBatchRowCount(personIds.length) / 2);
   for (let startIndex = 0; startIndex < rows.length; startIndex += batchRowCount) {
     const batch = rows.slice(startIndex, startIndex + batchRowCount);
-    const expenseRows = buildExpenseRows(groupWrite, batch, personIds, firstSequence + startIndex);
-    await Promise.all([insertBatch(write.db, expenses, expenseRows), pauseBetweenBatches()]);
+    await insertRows(groupWrite, batch, personIds, firstSequence + startIndex);
+    await pauseBetweenBatches();
   }
   await insertFirstRevisions(groupWrite);
   await recordActivity(groupWrite, 'group_imported', header.groupId);
