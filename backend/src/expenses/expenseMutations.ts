@@ -2,6 +2,7 @@ import type {
   CreateExpenseRequest,
   CreateSettlementRequest,
   DeleteExpenseRequest,
+  Expense,
   RestoreExpenseRequest,
   UpdateExpenseRequest,
 } from '@tallygrove/core/api/expenseSchemas';
@@ -69,6 +70,18 @@ export async function createSettlement(
   }
 }
 
+/** Stores `changed` as the next version, with its activity event. */
+async function saveChange(
+  write: GroupWrite,
+  previous: Expense,
+  changed: Expense,
+  action: 'edited' | 'deleted' | 'restored',
+): Promise<MutationResult> {
+  const { id, version } = await saveExpenseVersion(write, previous, changed, action);
+  await recordActivity(write, `expense_${action}`, id, version);
+  return { version };
+}
+
 export async function updateExpense(
   write: GroupWrite,
   expenseId: string,
@@ -91,9 +104,7 @@ export async function updateExpense(
   }
 
   const seriesId = await applyEditToSeries(write, previous, request);
-  const { version } = await saveExpenseVersion(write, previous, { ...edited, seriesId }, 'edited');
-  await recordActivity(write, 'expense_edited', expenseId, version);
-  return { version };
+  return saveChange(write, previous, { ...edited, seriesId }, 'edited');
 }
 
 export async function deleteExpense(
@@ -107,14 +118,7 @@ export async function deleteExpense(
 
   if (previous.seriesId && request.seriesScope === 'future')
     await stopSeries(write, previous.seriesId, expenseId);
-  const { version } = await saveExpenseVersion(
-    write,
-    previous,
-    applyDeletion(previous, write.now),
-    'deleted',
-  );
-  await recordActivity(write, 'expense_deleted', expenseId, version);
-  return { version };
+  return saveChange(write, previous, applyDeletion(previous, write.now), 'deleted');
 }
 
 export async function restoreExpense(
@@ -127,12 +131,5 @@ export async function restoreExpense(
   if (conflict) return conflict;
 
   await resumeSeriesStoppedBy(write, previous);
-  const { version } = await saveExpenseVersion(
-    write,
-    previous,
-    applyRestoration(previous, write.now),
-    'restored',
-  );
-  await recordActivity(write, 'expense_restored', expenseId, version);
-  return { version };
+  return saveChange(write, previous, applyRestoration(previous, write.now), 'restored');
 }
