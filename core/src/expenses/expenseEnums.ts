@@ -12,7 +12,6 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** `recorded` is a payment that a member entered; the others belong to a hosted checkout. */
 export const PAYMENT_STATUSES = ['recorded', 'pending', 'confirmed', 'failed'] as const;
-export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 export const CATEGORY_IDS = [
   'food',

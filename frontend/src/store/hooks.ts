@@ -27,6 +27,11 @@ export function useIsOffline(): boolean {
   return useAppState(({ syncStatus }) => syncStatus === 'offline');
 }
 
+/** True when the latest sync succeeded. After a server error, this and `useIsOffline` are false. */
+export function useIsOnline(): boolean {
+  return useAppState(({ syncStatus }) => syncStatus === 'online');
+}
+
 /** False until this device has fetched the account's data once. */
 export function useHasSynced(): boolean {
   return useAppState(({ confirmed }) => confirmed.cursor !== null);

@@ -1,7 +1,7 @@
 /** A multiset: maps each amount to its number of occurrences. */
 export type AmountCounts = Map<number, number>;
 
-export function addCount(counts: AmountCounts, amount: number, increment: number): void {
+function addCount(counts: AmountCounts, amount: number, increment: number): void {
   counts.set(amount, (counts.get(amount) ?? 0) + increment);
 }
 
