@@ -27,10 +27,11 @@ import {
   startSeries,
   stopSeries,
 } from '../recurring/scheduleSeries.ts';
+import { insertDeferredRows } from '../sync/insertDeferredRows.ts';
 import type { Write } from '../sync/runWrite.ts';
 import { getExpense } from './getExpense.ts';
 import { buildRevisionRow } from './revisions.ts';
-import { buildNewExpense, insertExpense, saveExpenseVersion } from './saveExpense.ts';
+import { buildNewExpense, deferExpenseInsert, saveExpenseVersion } from './saveExpense.ts';
 
 /** The new version, or the version conflict. */
 type VersionedResult = MutationResult | DomainError;
@@ -41,7 +42,7 @@ export async function createExpense(
 ): Promise<MutationResult> {
   const seriesId = await startSeries(write, content, timeZone);
   const expense = { ...buildNewExpense(write, id, content), seriesId };
-  await insertExpense(write, expense);
+  await deferExpenseInsert(write, expense);
   await recordActivity(
     write,
     content.kind === 'payment' ? 'payment_recorded' : 'expense_added',
@@ -67,6 +68,7 @@ export async function createSettlement(
       ...payment,
       timeZone: 'UTC',
     });
+    await insertDeferredRows(write.db, write.deferredRows);
   }
 }
 

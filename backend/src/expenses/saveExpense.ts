@@ -5,7 +5,7 @@ import { buildExpense } from '@tallygrove/core/expenses/buildExpense';
 import { and, eq } from 'drizzle-orm';
 import { type GroupWrite, updateGroup } from '../groups/lockGroup.ts';
 import { attachReceipt } from '../images/attachReceipt.ts';
-import { insertExpenseRow } from './insertExpenseRow.ts';
+import { insertDeferredRows } from '../sync/insertDeferredRows.ts';
 import { buildRevisionRow } from './revisions.ts';
 import { expenses } from './tables.ts';
 
@@ -51,19 +51,34 @@ export function buildNewExpense(
   );
 }
 
-/** Validates and inserts a new expense with its first revision. */
-export async function insertExpense(
+/**
+ * Validates a new expense, and adds it with its first revision to the write's deferred rows. Until
+ * those are inserted, no query sees the expense or the group's new total.
+ */
+export async function deferExpenseInsert(
   write: GroupWrite,
   expense: Expense,
   occurrenceIndex: number | null = null,
 ): Promise<void> {
+  const { deferredRows } = write;
+  if (deferredRows.newExpense) throw new Error('deferredRows.newExpense must be inserted first');
   assertValidChange(null, expense, write.people);
   const absoluteTotalMinor = calculateAbsoluteTotal(write, getAbsoluteMinor(expense));
   const row = { ...expense, occurrenceIndex, changeSequence: write.group.changeSequence };
-  await insertExpenseRow(write.db, row, absoluteTotalMinor);
+  deferredRows.newExpense = { row, absoluteTotalMinor };
+  deferredRows.revisions.push(buildRevisionRow(write, expense, 'created'));
   write.group = { ...write.group, absoluteTotalMinor };
-  write.deferredRows.revisions.push(buildRevisionRow(write, expense, 'created'));
   await attachReceipt(write, expense);
+}
+
+/** Like `deferExpenseInsert`, for a write that goes on to use the expense or its group. */
+export async function insertExpense(
+  write: GroupWrite,
+  expense: Expense,
+  occurrenceIndex?: number,
+): Promise<void> {
+  await deferExpenseInsert(write, expense, occurrenceIndex);
+  await insertDeferredRows(write.db, write.deferredRows);
 }
 
 /** Validates `changed` and stores it as the next version of `previous`, with a revision. */

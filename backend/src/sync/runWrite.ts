@@ -1,7 +1,7 @@
 import type { Database } from '../db/database.ts';
 import { runTransaction } from '../db/runTransaction.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { type DeferredRows, insertDeferredRows } from './insertDeferredRows.ts';
+import { createDeferredRows, type DeferredRows, insertDeferredRows } from './insertDeferredRows.ts';
 
 /** An open write transaction. */
 export interface Write {
@@ -22,7 +22,7 @@ export async function runWrite<Result>(
 ): Promise<Result> {
   const changedUserIds = new Set<string>();
   const result = await runTransaction(db, async (transaction) => {
-    const deferredRows: DeferredRows = { revisions: [], events: [], outcomes: [] };
+    const deferredRows = createDeferredRows();
     const writeResult = await applyWrite({
       db: transaction,
       now: new Date().toISOString(),
