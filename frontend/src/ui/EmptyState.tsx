@@ -17,6 +17,7 @@ interface EmptyStateProps {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: SPACING.xl, paddingHorizontal: SPACING.lg },
+  text: { maxWidth: '100%' },
   action: { paddingHorizontal: SPACING.lg },
 });
 
@@ -25,7 +26,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   return (
     <Card gap="md" style={styles.card}>
       <IconCircle icon={icon} size={64} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="subheading" align="center">
           {title}
         </AppText>

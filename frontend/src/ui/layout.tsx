@@ -5,6 +5,12 @@ import { SPACING, type SpacingName } from '../theme/tokens';
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const MAX_SHORT_TEXT_LENGTH = 12;
 
+/**
+ * For the child that fills a wrapping row. It has no `flexShrink`, because Yoga ignores the
+ * `flexBasis` of a row's only child that both grows and shrinks, and the row would never wrap.
+ */
+export const WRAPPING_FILL_STYLE: ViewStyle = { flexGrow: 1, maxWidth: '100%' };
+
 interface ColumnProps extends ViewProps {
   gap?: SpacingName;
   align?: ViewStyle['alignItems'];
@@ -75,7 +81,7 @@ export function SplitRow({ children, trailing, hasShortText }: SplitRowProps): R
   }
   return (
     <Row wraps justify="flex-end" style={{ rowGap: 0 }}>
-      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: hasShortText ? 'auto' : '45%' }}>
+      <Column style={[WRAPPING_FILL_STYLE, { flexBasis: hasShortText ? 'auto' : '45%' }]}>
         {children}
       </Column>
       <Column align="flex-end" style={{ maxWidth: '100%' }}>

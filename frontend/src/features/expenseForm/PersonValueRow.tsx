@@ -7,7 +7,7 @@ import { FONT_FAMILIES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { BareInput } from '../../ui/BareInput';
 import { FieldError, useFieldStyles } from '../../ui/Field';
-import { Column, isShortText, Row } from '../../ui/layout';
+import { Column, isShortText, Row, WRAPPING_FILL_STYLE } from '../../ui/layout';
 import { RowText } from '../../ui/RowText';
 import { PersonAmountText } from './PersonAmountText';
 
@@ -36,7 +36,7 @@ interface PersonValueRowProps {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  person: { flexGrow: 1, flexShrink: 1, gap: 12 },
+  person: { ...WRAPPING_FILL_STYLE, gap: 12 },
   name: { flexShrink: 1 },
   frame: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -9,7 +9,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { GroupView } from '../../store/appStore';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import type { ColorName } from '../../theme/tokens';
-import { isShortText, Row } from '../../ui/layout';
+import { isShortText, Row, WRAPPING_FILL_STYLE } from '../../ui/layout';
 import { describeTransfer } from './transferText';
 
 /** An amount that leaves long names less than this wraps below them. */
@@ -54,13 +54,7 @@ export function TransferSummary({
   const flexBasis = hasShortNames ? 'auto' : MIN_PARTIES_WIDTH * fontScale;
   return (
     <Row accessible role="group" aria-label={sentence} wraps justify="flex-end">
-      <View
-        style={{
-          flexGrow: 1,
-          flexShrink: 1,
-          flexBasis,
-        }}
-      >
+      <View style={[WRAPPING_FILL_STYLE, { flexBasis }]}>
         <LabelledPerson view={view} personId={transfer.fromPersonId} label={t('settleUp.from')} />
         <View style={styles.connector} />
         <LabelledPerson view={view} personId={transfer.toPersonId} label={t('settleUp.to')} />
