@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { KeyboardStickyView } from '../platform/keyboardViews';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -22,6 +23,15 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Clips the toast as it slides in, so that it takes no press from the controls below.
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: '90%',
     flexDirection: 'row',
@@ -43,10 +53,9 @@ function ToastMessage({
   hide,
 }: ToastConfigParams<ToastOptions>): ReactNode {
   const styles = useStyles();
-  const marginBottom = useToastClearance();
   if (!isVisible) return null;
   return (
-    <View role="status" style={[styles.toast, isError && styles.error, { marginBottom }]}>
+    <View role="status" style={[styles.toast, isError && styles.error]}>
       <AppText variant="chip" color="page" style={styles.message}>
         {text1}
       </AppText>
@@ -69,6 +78,20 @@ function ToastMessage({
 
 const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
+/** Shows toasts above the screen's bottom controls and the keyboard. */
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={SPACING.md} />;
+  const styles = useStyles();
+  const bottom = useToastClearance();
+  return (
+    <KeyboardStickyView style={[styles.area, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        position="bottom"
+        bottomOffset={SPACING.md}
+        // The library avoids the keyboard only on iOS.
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
