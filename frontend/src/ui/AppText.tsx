@@ -23,6 +23,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         styles.text,
         variantStyles[variant],

@@ -3,6 +3,7 @@ import { createThemedStyles } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Column } from './layout';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -29,6 +30,7 @@ export const useFieldStyles = createThemedStyles((colors) => ({
 }));
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="caption" color="negative">

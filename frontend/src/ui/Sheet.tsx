@@ -52,7 +52,7 @@ function SheetHandle(): ReactNode {
 /** VoiceOver ignores the siblings of a modal view: the navigator and any sheet below this one. */
 function SheetContainer({ children }: PropsWithChildren): ReactNode {
   return (
-    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Column } from './layout';
 import { useOpenSheetCount } from './openSheetCount';
 
-/** Hosts the sheets. TalkBack ignores `aria-modal`, so `children` are hidden from it behind a sheet. */
+/** Hosts the sheets. TalkBack has no modal views, so `children` are hidden from it behind a sheet. */
 export function SheetProvider({ children }: PropsWithChildren): ReactNode {
   const isCovered = useOpenSheetCount((count) => count > 0);
   return (

@@ -8,7 +8,8 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // A Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

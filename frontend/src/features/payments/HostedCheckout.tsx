@@ -48,7 +48,7 @@ export function HostedCheckout({ checkout, renderStatus }: HostedCheckoutProps):
       style={styles.page}
     >
       <WebView
-        aria-label={t('payments.checkout.page')}
+        accessibilityLabel={t('payments.checkout.page')}
         source={{ uri: checkout.checkoutUrl }}
         onShouldStartLoadWithRequest={handleNavigation}
         // Android does not call the handler above for a POST request.
@@ -57,7 +57,7 @@ export function HostedCheckout({ checkout, renderStatus }: HostedCheckoutProps):
         startInLoadingState
         renderLoading={() => (
           <ActivityIndicator
-            aria-label={t('shared.loading')}
+            accessibilityLabel={t('shared.loading')}
             color={colors.primary}
             style={[StyleSheet.absoluteFill, styles.page]}
           />
