@@ -42,6 +42,17 @@ describe("the device's language", () => {
     expect(await screen.findByText('Mail me een code')).toBeOnTheScreen();
   });
 
+  it("labels the iOS decimal pad's button", async () => {
+    setDeviceLocales('de-DE');
+
+    await renderApp(await createUser(), '/iou-form');
+
+    expect(await screen.findByLabelText('Betrag')).toHaveProp(
+      'inputAccessoryViewButtonLabel',
+      'Weiter',
+    );
+  });
+
   it('falls back to English when it is unsupported', async () => {
     setDeviceLocales('ja-JP');
 
