@@ -20,6 +20,9 @@ const SIGNED_IN_ENTRIES = Object.entries(SIGNED_IN_SCREENS) as [
   ComponentType,
 ][];
 
+/** These have horizontal drags. By default, iOS 26 goes back on a right drag anywhere on a screen. */
+const DRAGGABLE_SCREEN_NAMES: (keyof SignedInParams)[] = ['GroupDetail', 'ReceiptViewer'];
+
 /** Every screen is pushed. An iOS modal screen would cover the sheets and toasts at the app's root. */
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +64,10 @@ export function RootNavigator(): ReactNode {
               key={name}
               name={name}
               component={component}
-              options={{ title: t(`navigation.${name}`) }}
+              options={{
+                title: t(`navigation.${name}`),
+                fullScreenGestureEnabled: DRAGGABLE_SCREEN_NAMES.includes(name) ? false : undefined,
+              }}
               layout={
                 PRO_SCREEN_NAMES.includes(name)
                   ? ({ children }) => <ProGate>{children}</ProGate>

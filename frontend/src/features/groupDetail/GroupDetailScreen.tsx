@@ -24,14 +24,15 @@ export function GroupDetailScreen({ navigation, route }: ScreenProps<'GroupDetai
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      // For `false`, the native header would still add an empty button.
       headerRight: () =>
-        isActive && (
+        isActive ? (
           <IconButton
             icon={Settings}
             label={t('navigation.GroupSettings')}
             onPress={() => navigation.navigate('GroupSettings', { groupId })}
           />
-        ),
+        ) : null,
     });
   }, [navigation, groupId, isActive, t]);
 
