@@ -174,3 +174,15 @@ test('no month heading covers the group card after an expense is added', async (
 
   await expect(page.getByRole('heading', { name: /^\w+ \d{4}$/ })).toHaveCount(1);
 });
+
+test('Enter in the date field closes the picker', async ({ openApp, server }) => {
+  const { ana, groupId } = await createFlat(server);
+  const page = await openApp(ana, `/expense-form?groupId=${groupId}`);
+  await getButton(page, 'Date: Today').click();
+  await getField(page, 'Date').fill('2026-03-04');
+
+  await getField(page, 'Date').press('Enter');
+
+  await expect(getButton(page, 'Date: Mar 4, 2026')).toBeFocused();
+  await expect(getField(page, 'Date')).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '@tallygrove/core/dates/calendarDate';
-import { type ReactNode, useRef } from 'react';
+import { type KeyboardEvent, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useColors } from '../theme/ThemeContext';
@@ -27,6 +27,13 @@ export function DatePicker({
     onSelect(inputRef.current.value);
   }
 
+  function confirmOnEnter(event: KeyboardEvent): void {
+    if (event.key !== 'Enter') return;
+    // The focus returns to the opening button, which the same keystroke would press.
+    event.preventDefault();
+    confirmDate();
+  }
+
   return (
     <Sheet
       title={title}
@@ -43,7 +50,7 @@ export function DatePicker({
           defaultValue={value}
           min={MIN_CALENDAR_DATE}
           max={MAX_CALENDAR_DATE}
-          onKeyDown={(event) => event.key === 'Enter' && confirmDate()}
+          onKeyDown={confirmOnEnter}
           style={{
             flex: 1,
             height: 50,
