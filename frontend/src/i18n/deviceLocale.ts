@@ -2,9 +2,12 @@ import { ACTIVE_CURRENCIES } from '@tallygrove/core/money/currencies';
 import currencyByRegion from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
 
-/** The locale whose decimal mark the user types, whatever the interface language. */
+const DECIMAL_COMMA_LOCALE = 'de';
+const DECIMAL_POINT_LOCALE = 'en';
+
+/** Returns a locale with the keypad's decimal mark. On iOS, the language tag can have the other mark. */
 export function getInputLocale(): string {
-  return getLocales()[0].languageTag;
+  return getLocales()[0].decimalSeparator === ',' ? DECIMAL_COMMA_LOCALE : DECIMAL_POINT_LOCALE;
 }
 
 /** Combines the interface language with the device's region, such as `en-GB` or `de-CH`. */
