@@ -59,7 +59,7 @@ export function CsvTable({ label, rows, rowCount }: CsvTableProps): ReactNode {
       horizontal
       accessible
       role="img"
-      aria-label={label}
+      accessibilityLabel={label}
       tabIndex={0}
       contentContainerStyle={styles.grows}
     >

@@ -9,19 +9,20 @@ import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { CSV_FILE_TYPE } from '../../platform/fileTypes';
 import { shareGeneratedFile } from '../../platform/shareFile';
+import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { type ExportOptions, useExportContent } from './useExportContent';
 
 interface ExportFooterProps {
   options: ExportOptions;
-  emptyMessage: string;
   onExported: () => void;
 }
 
-export function ExportFooter({ options, emptyMessage, onExported }: ExportFooterProps): ReactNode {
+export function ExportFooter({ options, onExported }: ExportFooterProps): ReactNode {
   const { t } = useTranslation();
-  const { scope, separator } = options;
+  const { scope, dateRange, separator } = options;
   const { groups, expenses } = useExportContent(options);
+  const hasDateRange = dateRange.from !== null || dateRange.to !== null;
   const isEmpty = expenses.length === 0;
 
   const exportFile = useAsyncAction(async () => {
@@ -35,7 +36,14 @@ export function ExportFooter({ options, emptyMessage, onExported }: ExportFooter
 
   return (
     <>
-      {isEmpty && <Notice message={emptyMessage} />}
+      {isEmpty && (
+        <Notice message={t(hasDateRange ? 'csv.export.noRowsInRange' : 'csv.export.noRows')} />
+      )}
+      {!isEmpty && hasDateRange && (
+        <AppText aria-live="polite" variant="caption" color="secondaryText" align="center">
+          {t('csv.export.partialRange')}
+        </AppText>
+      )}
       <SubmitFooter
         icon={Download}
         label={t('csv.export.submit', { count: expenses.length })}

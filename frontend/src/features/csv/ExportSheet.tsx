@@ -27,8 +27,6 @@ export function ExportSheet({ scope, isOpen, onClose }: ExportSheetProps): React
   const [dateRange, setDateRange] = useState(UNBOUNDED_DATE_RANGE);
   const [separator, setSeparator] = useState<CsvSeparator>('comma');
   const options = { scope, dateRange, separator };
-  const hasDateRange = dateRange.from !== null || dateRange.to !== null;
-  const emptyMessage = t(hasDateRange ? 'csv.export.noRowsInRange' : 'csv.export.noRows');
 
   return (
     <Sheet
@@ -36,17 +34,13 @@ export function ExportSheet({ scope, isOpen, onClose }: ExportSheetProps): React
       title={t('csv.export.title')}
       isOpen={isOpen}
       onClose={onClose}
-      footer={<ExportFooter options={options} emptyMessage={emptyMessage} onExported={onClose} />}
+      footer={<ExportFooter options={options} onExported={onClose} />}
     >
       <Column gap="md">
         <OfflineNotice message={t('csv.export.offline')} />
         <ExportPreview options={options} />
         <SeparatorField value={separator} onChange={setSeparator} />
-        <Field
-          hidesLabel
-          label={t('shared.dateRange.label')}
-          hint={hasDateRange ? t('csv.export.partialRange') : undefined}
-        >
+        <Field label={t('shared.dateRange.label')}>
           <DateRangeFields value={dateRange} onChange={setDateRange} />
         </Field>
       </Column>

@@ -101,7 +101,9 @@ describe('export', () => {
   });
 
   it('suggests semicolons on a device with decimal commas', async () => {
-    jest.mocked(getLocales).mockReturnValue([{ ...DEVICE_LOCALE, languageTag: 'en-DE' }]);
+    jest
+      .mocked(getLocales)
+      .mockReturnValue([{ ...DEVICE_LOCALE, languageTag: 'en-DE', decimalSeparator: ',' }]);
 
     await openExportSheet();
 
