@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { createThemedStyles, useColors } from '../../theme/ThemeContext';
 import { RADII, SPACING, TEXT_STYLES } from '../../theme/tokens';
@@ -21,6 +22,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.muted,
   },
+  // The library's opacity of 0 on Android would hide the input from TalkBack.
+  androidInput: { opacity: 0.02, color: 'transparent' },
   digit: { ...TEXT_STYLES.heading, color: colors.text },
 }));
 
@@ -36,7 +39,11 @@ export function CodeInput({ ref, onChange, onFilled }: CodeInputProps): ReactNod
       focusColor={colors.primary}
       onTextChange={onChange}
       onFilled={onFilled}
-      textInputProps={{ 'aria-label': t('auth.codeLabel') }}
+      textInputProps={{
+        'aria-label': t('auth.codeLabel'),
+        inputAccessoryViewButtonLabel: t('shared.done'),
+        style: Platform.OS === 'android' && styles.androidInput,
+      }}
       textProps={{ maxFontSizeMultiplier: 1.4 }}
       theme={{
         containerStyle: styles.container,

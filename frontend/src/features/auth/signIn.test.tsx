@@ -54,6 +54,14 @@ it('shows an example for an incomplete email address', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/like you@example\.com/);
 });
 
+it('keeps the code input visible to screen readers', async () => {
+  await renderApp();
+
+  await requestCode(generateTestEmail());
+
+  expect(screen.getByLabelText('Six-digit code')).toBeVisible();
+});
+
 it('shows an error for a wrong code', async () => {
   await renderApp();
   const code = await requestCode(generateTestEmail());

@@ -56,7 +56,11 @@ export function ZoomableReceipt({ receiptUrl, onError }: ZoomableReceiptProps): 
         style={styles.viewport}
       >
         {!imageSize && (
-          <ActivityIndicator aria-label={t('shared.loading')} size="large" color={colors.primary} />
+          <ActivityIndicator
+            accessibilityLabel={t('shared.loading')}
+            size="large"
+            color={colors.primary}
+          />
         )}
         <ZoomViewport ref={zoomRef} layout={{ viewport, image: imageSize ?? viewport }}>
           <Image
