@@ -142,6 +142,14 @@ describe('deriveLocalActivity', () => {
     ]);
   });
 
+  it('keeps the latest 50 entries of a group', () => {
+    const expenses = Array.from({ length: 52 }, (_, index) =>
+      createTestExpense({ id: `${index}` }),
+    );
+
+    expect(deriveLocalActivity([{ me, expenses }]).at(-1).id).toBe('2');
+  });
+
   it('omits deleted entries', () => {
     expect(
       deriveLocalActivity([{ me, expenses: [createTestExpense({ deletedAt: TIMESTAMP })] }]),

@@ -28,6 +28,16 @@ function buildCreationItem(expense: Expense, viewerId: string): ActivityItem {
   };
 }
 
+/** Reads from the end, so that its duration does not grow with the group's history. */
+function listLatestEntries(expenses: readonly Expense[]): Expense[] {
+  const entries: Expense[] = [];
+  for (let index = expenses.length - 1; index >= 0 && entries.length < MAX_ITEM_COUNT; index -= 1) {
+    const expense = expenses[index];
+    if (expense && affectsBalances(expense)) entries.push(expense);
+  }
+  return entries;
+}
+
 /**
  * Builds a feed without the server, newest first. A device stores no events, so it lists only the
  * creation of the latest entries, with their current content.
@@ -35,10 +45,7 @@ function buildCreationItem(expense: Expense, viewerId: string): ActivityItem {
 export function deriveLocalActivity(groups: readonly LocalGroup[]): ActivityItem[] {
   return groups
     .flatMap(({ expenses, me }) =>
-      expenses
-        .filter(affectsBalances)
-        .slice(-MAX_ITEM_COUNT)
-        .map((expense) => buildCreationItem(expense, me.id)),
+      listLatestEntries(expenses).map((expense) => buildCreationItem(expense, me.id)),
     )
     .sort((left, right) => compareStrings(right.createdAt, left.createdAt))
     .slice(0, MAX_ITEM_COUNT);
