@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logUnlessOffline } from '../../api/logUnlessOffline';
 import { useSession } from '../../session/SessionContext';
-import { useAppState } from '../../store/hooks';
+import { useIsOnline } from '../../store/hooks';
 
 /**
  * Sends this device's language to the server, which writes emails and notifications in it. A later
@@ -11,7 +11,7 @@ import { useAppState } from '../../store/hooks';
 export function useLanguageSync(): void {
   const { api, engine } = useSession();
   const { language } = useTranslation().i18n;
-  const isOnline = useAppState(({ syncStatus }) => syncStatus === 'online');
+  const isOnline = useIsOnline();
   const sentLanguageRef = useRef<string | null>(
     engine.store.getState().confirmed.account.user.language,
   );

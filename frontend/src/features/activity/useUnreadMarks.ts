@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { logUnlessOffline } from '../../api/logUnlessOffline';
 import { requestAndSync } from '../../session/requestAndSync';
 import { useSession } from '../../session/SessionContext';
-import { useAppState } from '../../store/hooks';
+import { useIsOnline } from '../../store/hooks';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -32,7 +32,7 @@ export function useUnreadMarks(items: ActivityItem[]): ReadonlySet<string> {
   const session = useSession();
   const route = useRoute();
   const isVisible = useIsVisible();
-  const isOnline = useAppState(({ syncStatus }) => syncStatus === 'online');
+  const isOnline = useIsOnline();
   const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   const [highlightedIds, setHighlightedIds] = useState(NO_IDS);
   const reportedIdsRef = useRef(new Set<string>());

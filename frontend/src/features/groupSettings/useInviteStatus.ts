@@ -1,7 +1,7 @@
 import type { InviteStatus } from '@tallygrove/core/api/invitationSchemas';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../session/SessionContext';
-import { useAppState } from '../../store/hooks';
+import { useAppState, useIsOnline } from '../../store/hooks';
 
 const EMPTY_STATUS: InviteStatus = { claimedPersonIds: [], unsentPersonIds: [] };
 
@@ -9,7 +9,7 @@ const EMPTY_STATUS: InviteStatus = { claimedPersonIds: [], unsentPersonIds: [] }
 export function useInviteStatus(groupId: string): InviteStatus {
   const { api } = useSession();
   const updatedAt = useAppState(({ confirmed }) => confirmed.groups.get(groupId)?.group.updatedAt);
-  const isOnline = useAppState(({ syncStatus }) => syncStatus === 'online');
+  const isOnline = useIsOnline();
   const { data } = useQuery({
     queryKey: ['inviteStatus', groupId, updatedAt],
     queryFn: () => api.request<InviteStatus>({ url: `/groups/${groupId}/invite-status` }),

@@ -3,7 +3,7 @@ import { logUnlessOffline } from '../../api/logUnlessOffline';
 import { deviceNotifications } from '../../platform/deviceNotifications';
 import { useSession } from '../../session/SessionContext';
 import { useServerInfo } from '../../session/useServerInfo';
-import { useAppState } from '../../store/hooks';
+import { useIsOnline } from '../../store/hooks';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /**
@@ -13,7 +13,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function useDeviceRegistration(): void {
   const { api } = useSession();
   const { permission } = useNotificationPermission();
-  const isOnline = useAppState(({ syncStatus }) => syncStatus === 'online');
+  const isOnline = useIsOnline();
   const hasPushNotifications = useServerInfo()?.hasPushNotifications;
   const canRegister = permission === 'granted' && isOnline && hasPushNotifications;
 
