@@ -27,7 +27,7 @@ interface BudgetCardProps {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: 0 },
   status: { rowGap: 0 },
-  editButton: { marginRight: -SPACING.md },
+  editButton: { marginHorizontal: -SPACING.md },
 });
 
 export function BudgetCard({ progress, onOpenExpenses, onEdit }: BudgetCardProps): ReactNode {
