@@ -34,8 +34,9 @@ export async function checkScreen(page: Page, screenName: string): Promise<void>
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, `${screenName}-${colorScheme}.png`),
       });
-    expect
-      .soft(await listSeriousViolations(page), `${screenName} in the ${colorScheme} theme`)
+    // Polls, because text that JavaScript is fading in or out has too little contrast for a moment.
+    await expect
+      .poll(() => listSeriousViolations(page), `${screenName} in the ${colorScheme} theme`)
       .toEqual([]);
   }
 }
