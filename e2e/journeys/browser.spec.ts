@@ -98,3 +98,18 @@ test.describe('with its service worker', () => {
     await expect(page.getByRole('button', { name: /Pizza night/ })).toBeVisible();
   });
 });
+
+test('an expense keeps its date when the time zone changes', async ({ openApp, server }) => {
+  const ana = await server.createUser();
+  const group = await ana.createGroup({ placeholderNames: ['Ben'] });
+  await ana.addExpense(group, { description: 'Milk', date: '2026-03-05' });
+  const page = await openApp(ana, `/group/${group.groupId}`);
+  const expenseRow = page.getByRole('button', { name: /Milk/ });
+  await expenseRow.waitFor();
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Kiritimati' });
+  await expenseRow.click();
+
+  await expect(page.getByText('Other · Mar 5, 2026')).toBeVisible();
+});

@@ -51,13 +51,14 @@ function createFormatters(locale: string): Formatters {
   };
 }
 
-/** Constructing an Intl formatter is slow on Hermes, so each language's set is built once. */
-const formattersByLanguage = new Map<string, Formatters>();
+/** Constructing an Intl formatter is slow on Hermes, so each set is built once. */
+const formatterCache = new Map<string, Formatters>();
 
 function getFormatters(language: string): Formatters {
-  const formatters =
-    formattersByLanguage.get(language) ?? createFormatters(getDisplayLocale(language));
-  formattersByLanguage.set(language, formatters);
+  // A DateTimeFormat keeps the time zone that the device had at its construction.
+  const cacheKey = `${language}/${new Date().getTimezoneOffset()}`;
+  const formatters = formatterCache.get(cacheKey) ?? createFormatters(getDisplayLocale(language));
+  formatterCache.set(cacheKey, formatters);
   return formatters;
 }
 
