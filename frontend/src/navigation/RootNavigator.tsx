@@ -21,7 +21,11 @@ const SIGNED_IN_ENTRIES = Object.entries(SIGNED_IN_SCREENS) as [
 ][];
 
 /** These have horizontal drags. By default, iOS 26 goes back on a right drag anywhere on a screen. */
-const DRAGGABLE_SCREEN_NAMES: (keyof SignedInParams)[] = ['GroupDetail', 'ReceiptViewer'];
+const DRAGGABLE_SCREEN_NAMES: (keyof SignedInParams)[] = [
+  'GroupDetail',
+  'FriendDetail',
+  'ReceiptViewer',
+];
 
 /** Every screen is pushed. An iOS modal screen would cover the sheets and toasts at the app's root. */
 export function RootNavigator(): ReactNode {
