@@ -1,7 +1,7 @@
 import type { ExpenseContent } from '../api/expenseSchemas.ts';
 
 /** Nothing can be imported. Such an error is the only one in the result. */
-export type CsvFileErrorCode =
+type CsvFileErrorCode =
   | 'file_empty'
   | 'file_too_large'
   | 'file_not_csv'

@@ -17,7 +17,7 @@ import { ReceiptTaskCard } from './ReceiptTaskCard';
 import { ScanNotice, type ScanOutcome } from './ScanNotice';
 import { useReceiptTask } from './useReceiptTask';
 
-export type ReceiptValue = Pick<ExpenseContent, 'receiptUrl' | 'items'>;
+type ReceiptValue = Pick<ExpenseContent, 'receiptUrl' | 'items'>;
 
 interface ReceiptFieldProps {
   value: ReceiptValue;
