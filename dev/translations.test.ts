@@ -18,10 +18,9 @@ function flattenMessages(tree: MessageTree, prefix = ''): [string, string][] {
   );
 }
 
-/** Imports index.ts, so that a JSON file which it omits counts as missing. */
 async function loadMessages(workspace: string, language: Language): Promise<Map<string, string>> {
-  const localeModule = await import(`../${workspace}/src/i18n/locales/${language}/index.ts`);
-  return new Map(flattenMessages(localeModule[language]));
+  const localeModule = await import(`../${workspace}/src/i18n/locales/${language}.json`);
+  return new Map(flattenMessages(localeModule.default));
 }
 
 /** Expands each English plural into the CLDR plural categories of `language`. */

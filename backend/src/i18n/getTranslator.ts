@@ -1,13 +1,13 @@
 import type { Language } from '@tallygrove/core/languages';
 import { createInstance, type ResourceLanguage, type TFunction } from 'i18next';
-import { de } from './locales/de/index.ts';
-import { en } from './locales/en/index.ts';
-import { es } from './locales/es/index.ts';
-import { fr } from './locales/fr/index.ts';
-import { it } from './locales/it/index.ts';
-import { nl } from './locales/nl/index.ts';
-import { pl } from './locales/pl/index.ts';
-import { pt } from './locales/pt/index.ts';
+import de from './locales/de.json' with { type: 'json' };
+import en from './locales/en.json' with { type: 'json' };
+import es from './locales/es.json' with { type: 'json' };
+import fr from './locales/fr.json' with { type: 'json' };
+import it from './locales/it.json' with { type: 'json' };
+import nl from './locales/nl.json' with { type: 'json' };
+import pl from './locales/pl.json' with { type: 'json' };
+import pt from './locales/pt.json' with { type: 'json' };
 
 const RESOURCES: Record<Language, ResourceLanguage> = {
   en: { translation: en },

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { type BackendModule, createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { logError } from '../platform/logError';
-import { en } from './locales/en';
+import en from './locales/en.json';
 import { TRANSLATION_LOADERS } from './translationLoaders';
 
 declare module 'i18next' {

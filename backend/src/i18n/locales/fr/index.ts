@@ -1,5 +1,0 @@
-import auth from './auth.json' with { type: 'json' };
-import invitations from './invitations.json' with { type: 'json' };
-import push from './push.json' with { type: 'json' };
-
-export const fr = { auth, invitations, push };
