@@ -64,7 +64,7 @@ export async function deferExpenseInsert(
   if (deferredRows.newExpense) throw new Error('deferredRows.newExpense must be inserted first');
   assertValidChange(null, expense, write.people);
   const absoluteTotalMinor = calculateAbsoluteTotal(write, getAbsoluteMinor(expense));
-  const row = { ...expense, occurrenceIndex, changeSequence: write.group.changeSequence };
+  const row = { occurrenceIndex, changeSequence: write.group.changeSequence, ...expense };
   deferredRows.newExpense = { row, absoluteTotalMinor };
   deferredRows.revisions.push(buildRevisionRow(write, expense, 'created'));
   write.group = { ...write.group, absoluteTotalMinor };

@@ -6,14 +6,21 @@ type ExpenseIdentity = Pick<
 >;
 
 /** Builds version 1 of an expense, both for the server's row and for the device's pending copy. */
-export function buildExpense(identity: ExpenseIdentity, content: ExpenseContent): Expense {
+export function buildExpense(
+  { id, groupId, createdBy, createdAt, creationSequence }: ExpenseIdentity,
+  content: ExpenseContent,
+): Expense {
   return {
-    ...identity,
+    id,
+    groupId,
+    createdBy,
+    createdAt,
+    creationSequence,
     ...content,
     paymentStatus: content.kind === 'payment' ? 'recorded' : null,
     seriesId: null,
     version: 1,
-    updatedAt: identity.createdAt,
+    updatedAt: createdAt,
     deletedAt: null,
   };
 }
