@@ -48,3 +48,13 @@ test('the Activity tab is accessible when the feed fails to load', async ({ open
   await page.getByText(t('shared.loadFailedTitle')).waitFor();
   await checkScreen(page, 'activity-error');
 });
+
+test('the Activity tab is accessible while the feed loads', async ({ openApp, server }) => {
+  const page = await openApp(await server.createUser());
+  await page.getByText(t('groupList.emptyTitle')).waitFor();
+  // The request stays pending, because the handler does not answer it.
+  await page.route('/activity', () => {});
+  await page.getByRole('tab', { name: t('navigation.Activity') }).click();
+  await page.getByRole('progressbar', { name: t('shared.loading') }).waitFor();
+  await checkScreen(page, 'activity-loading');
+});

@@ -1,5 +1,5 @@
 import { checkScreen } from '../support/checkScreen.ts';
-import { test } from '../support/fixtures.ts';
+import { signInWithCode, test } from '../support/fixtures.ts';
 import { t } from '../support/translate.ts';
 
 test('the empty Groups tab is accessible', async ({ openApp, server }) => {
@@ -16,4 +16,14 @@ test('the Groups tab is accessible', async ({ openApp, sample }) => {
   await page.context().setOffline(true);
   await page.getByText(t('shared.sync.offline')).waitFor();
   await checkScreen(page, 'groups-offline');
+});
+
+test('the Groups tab is accessible during the first sync', async ({ openApp, server }) => {
+  const { user } = await server.createUser();
+  const page = await openApp();
+  // The request stays pending, because the handler does not answer it.
+  await page.route('/sync*', () => {});
+  await signInWithCode(page, server, user.email);
+  await page.getByRole('progressbar', { name: t('shared.loading') }).waitFor();
+  await checkScreen(page, 'groups-loading');
 });
