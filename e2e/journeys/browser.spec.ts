@@ -62,7 +62,7 @@ test('an expense can be recorded with the keyboard alone', async ({ openApp, ser
   const ana = await server.createUser();
   const { groupId } = await ana.createGroup({ placeholderNames: ['Ben'] });
   const page = await openApp(ana, `/group/${groupId}`);
-  async function tabTo(role, name) {
+  async function focusControlWithTab(role, name) {
     const focusedControl = page.getByRole(role, { name, exact: true }).and(page.locator(':focus'));
     await expect
       .poll(() => page.keyboard.press('Tab').then(() => focusedControl.count()), { intervals: [0] })
@@ -70,13 +70,13 @@ test('an expense can be recorded with the keyboard alone', async ({ openApp, ser
   }
 
   await page.getByRole('button', { name: 'Settle up' }).waitFor();
-  await tabTo('button', 'Add expense');
+  await focusControlWithTab('button', 'Add expense');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Amount', exact: true })).toBeFocused();
   await page.keyboard.type('12');
-  await tabTo('textbox', 'Description');
+  await focusControlWithTab('textbox', 'Description');
   await page.keyboard.type('Milk');
-  await tabTo('button', 'Save');
+  await focusControlWithTab('button', 'Save');
   await page.keyboard.press('Enter');
 
   await expect

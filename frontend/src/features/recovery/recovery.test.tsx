@@ -3,7 +3,7 @@ import { createUser } from '../../../testing/backend';
 import { launchApp, press, renderApp } from '../../../testing/renderApp';
 
 /** Makes a cached expense valid JSON that the balance calculation cannot read. */
-async function damageCachedExpense({ keyValueStore }) {
+async function corruptCachedExpense({ keyValueStore }) {
   const chunkKey = (await keyValueStore.listKeys('account/')).find((key) => key.endsWith('/0'));
   await keyValueStore.writeMany([[chunkKey, '{"expenses":[{"deletedAt":null}],"comments":[]}']]);
 }
@@ -15,7 +15,7 @@ it('recovers from a rendering error by downloading the data again', async () => 
   const device = await renderApp(ana);
   await screen.findByText('Lisbon');
   screen.unmount();
-  await damageCachedExpense(device.services);
+  await corruptCachedExpense(device.services);
   launchApp(device);
 
   await press('Download my data again');
